@@ -1,0 +1,16 @@
+"""Alembic environment. The URL comes from the `database_url` attribute, else from DATABASE_URL."""
+
+import os
+
+from alembic import context
+from sqlalchemy import NullPool, create_engine
+
+import kadran.app  # noqa: F401 - imports every model, which registers its table
+from kadran.database import Base, build_driver_url
+
+database_url = context.config.attributes.get("database_url") or os.environ["DATABASE_URL"]
+
+with create_engine(build_driver_url(database_url), poolclass=NullPool).connect() as connection:
+    context.configure(connection=connection, target_metadata=Base.metadata)
+    with context.begin_transaction():
+        context.run_migrations()

@@ -1,0 +1,41 @@
+from typing import Literal
+
+from pydantic import Field
+
+from kadran.records.fields import ActivityLog, Instant, RecordId, Title
+from kadran.schemas import Schema
+
+
+class Exercise(Schema):
+    """A custom exercise. The built-in exercises ship with the app."""
+
+    name: Title
+    muscles: list[str] = Field(max_length=20)
+    is_sided: bool
+    met: float = Field(gt=0, le=25)
+
+
+class WorkoutSession(ActivityLog):
+    rest_ends_at: Instant | None
+
+
+class TemplateSet(Schema):
+    exercise_id: RecordId
+    order_index: int = Field(ge=0)
+    superset_group: int | None
+    side: Literal["L", "R", "both"]
+    reps: int = Field(ge=0, le=1000)
+    weight_kg: float = Field(ge=0, le=1000)
+    duration_sec: int | None = Field(ge=0, le=86400)
+    rest_sec: int = Field(ge=0, le=3600)
+    is_warmup: bool
+
+
+class WorkoutSet(TemplateSet):
+    session_id: RecordId
+    completed_at: Instant | None
+
+
+class Template(Schema):
+    name: Title
+    sets: list[TemplateSet] = Field(max_length=300)

@@ -1,0 +1,12 @@
+"""Base class of every request and response body."""
+
+from pydantic import BaseModel, ConfigDict
+from pydantic.alias_generators import to_camel
+
+
+class Schema(BaseModel):
+    """Uses camelCase on the wire and rejects unknown fields."""
+
+    model_config = ConfigDict(
+        alias_generator=to_camel, validate_by_name=True, extra="forbid", allow_inf_nan=False
+    )
