@@ -1,0 +1,38 @@
+// Starts the API, Metro for the phone and the browser preview. Ctrl-C, or the exit of any one, stops all.
+import concurrently from 'concurrently';
+
+import { getPythonPath } from './pythonEnvironment.mts';
+
+const {
+  PORT: apiPort = '8000',
+  METRO_PORT: metroPort = '8081',
+  PREVIEW_PORT: previewPort = '8082',
+} = process.env;
+const expoEnvironment = { EXPO_PUBLIC_API_PORT: apiPort, EXPO_NO_TELEMETRY: '1', BROWSER: 'none' };
+
+const { result } = concurrently(
+  [
+    { name: 'api', command: `"${getPythonPath()}" -m dev`, cwd: 'backend' },
+    {
+      name: 'phone',
+      command: `expo start --dev-client --port ${metroPort}`,
+      cwd: 'mobile',
+      env: expoEnvironment,
+    },
+    {
+      name: 'preview',
+      command: `expo start --web --port ${previewPort}`,
+      cwd: 'dev/preview',
+      env: expoEnvironment,
+    },
+  ],
+  { killOthersOn: ['failure', 'success'], prefixColors: 'auto' },
+);
+
+console.log(`
+  Browser preview   http://localhost:${previewPort}   (demo week: http://localhost:${previewPort}/?data=demo)
+  Metro for phones  http://localhost:${metroPort}   (a development build on this network lists it)
+  API               http://localhost:${apiPort}   (reference: /docs)
+`);
+
+await result.catch(() => (process.exitCode = 1));
