@@ -1,0 +1,63 @@
+import { tzlib_get_offset, tzlib_get_timezones } from 'timezones-ical-library';
+
+import { DAY_MS, findUtcOffset, HOUR_MS } from './dateValues';
+import { memoizeFunction } from './memoizeFunction';
+import type { Zone } from './types';
+import { WINDOWS_ZONES } from './windowsZones';
+
+const WEEK_MS = 7 * DAY_MS;
+
+let ianaNamesByAlias: Map<string, string> | undefined;
+
+/** Maps lower-case IANA names, their cities and Windows zone IDs to IANA names. */
+function createAliasIndex(): Map<string, string> {
+  const ianaNames = [tzlib_get_timezones()].flat();
+  const aliases = [
+    ...ianaNames.map((name) => [name.slice(name.lastIndexOf('/') + 1).replace(/_/g, ' '), name] as const),
+    ...ianaNames.map((name) => [name, name] as const),
+    ...Object.entries(WINDOWS_ZONES),
+  ];
+  return new Map(aliases.map(([alias, name]) => [alias.toLowerCase(), name]));
+}
+
+function findIanaName(zoneId: string): string | undefined {
+  const index = (ianaNamesByAlias ??= createAliasIndex());
+  const id = zoneId.trim().toLowerCase();
+  const displayName = id.replace(/^\((utc|gmt)[^)]*\) */, '');
+  const aliases = [
+    id,
+    // A duplicated Windows zone: "W. Europe Standard Time 1".
+    id.replace(/ \d+$/, ''),
+    // A Windows display name: "(UTC-05:00) Eastern Time (US & Canada)".
+    displayName.replace(/ (daylight )?time\b.*/, ' standard time'),
+    // A city in a display name or path: "(UTC+01:00) Amsterdam, Berlin", "/mozilla.org/1/Europe/Berlin".
+    ...displayName.replace(/_/g, ' ').split(/[,:/]/).reverse(),
+  ];
+  return aliases.map((alias) => index.get(alias.trim())).find((name) => name !== undefined);
+}
+
+function createIanaZone(ianaName: string): Zone {
+  function getOffset(wallMs: number): number {
+    const isoText = new Date(wallMs).toISOString();
+    return findUtcOffset(tzlib_get_offset(ianaName, isoText.slice(0, 10), isoText.slice(11, 16))) ?? 0;
+  }
+  const getWeekOffset = memoizeFunction((weekIndex: number) => getOffset(weekIndex * WEEK_MS));
+  // The library gives a skipped time the offset after the transition; RFC 5545 3.3.5 requires the one before.
+  const getExactOffset = memoizeFunction((wallMs: number) =>
+    Math.min(getOffset(wallMs), getOffset(wallMs - HOUR_MS)),
+  );
+  return (wallMs) => {
+    const weekIndex = Math.floor(wallMs / WEEK_MS);
+    const offsetMs = getWeekOffset(weekIndex);
+    return wallMs - (offsetMs === getWeekOffset(weekIndex + 1) ? offsetMs : getExactOffset(wallMs));
+  };
+}
+
+/** Builds the zone for a TZID without a VTIMEZONE, or returns null if `zoneId` is unknown. */
+export function createNamedZone(zoneId: string): Zone | null {
+  // A bare offset is matched first, since the IANA name Etc/GMT+3 has the opposite sign of GMT+3.
+  const ianaName = /^(UTC|GMT)?[+-][\d:]+$/i.test(zoneId) ? undefined : findIanaName(zoneId);
+  if (ianaName) return createIanaZone(ianaName);
+  const offsetMs = /^\(?(UTC|GMT)? ?[+-]\d/i.test(zoneId) ? findUtcOffset(zoneId) : null;
+  return offsetMs === null ? null : (wallMs) => wallMs - offsetMs;
+}
