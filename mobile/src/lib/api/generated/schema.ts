@@ -39,6 +39,86 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/sources/holidays": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * List Holidays
+         * @description List the holidays of the previous, current and next year. Errors: unknown_country, unknown_region.
+         */
+        get: operations["list_holidays"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/sources/holidays/countries": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * List Holiday Countries
+         * @description List the supported countries and regions, sorted by their names in `lang`.
+         */
+        get: operations["list_holiday_countries"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/sources/clubs": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * List Leagues
+         * @description List the leagues with their clubs. `lang` applies to `countryName`.
+         */
+        get: operations["list_leagues"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/sources/matches": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * List Matches
+         * @description List a club's cached matches; empty without a feed. Errors: unknown_club, matches_unavailable.
+         */
+        get: operations["list_matches"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
 }
 export type webhooks = Record<string, never>;
 export interface components {
@@ -77,6 +157,73 @@ export interface components {
             /** Met */
             met: number;
         };
+        /**
+         * ExternalEvent
+         * @description A holiday or a football match. Responses contain every field.
+         */
+        ExternalEvent: {
+            /**
+             * Id
+             * @description Stable across refreshes, languages and the two clubs of a match.
+             */
+            id: string;
+            /**
+             * Sourceid
+             * @description The requested club id, or the country and region, such as `DE-BY`.
+             */
+            sourceId: string;
+            /** Title */
+            title: string;
+            /**
+             * Start
+             * @description A date if `allDay` is true, otherwise a UTC instant.
+             */
+            start: string;
+            /**
+             * End
+             * @description Exclusive end date if `allDay` is true, otherwise null.
+             */
+            end: string | null;
+            /** Allday */
+            allDay: boolean;
+            /**
+             * Istimeconfirmed
+             * @description False for an all-day match whose kick-off is not fixed.
+             */
+            isTimeConfirmed: boolean;
+            /** Scorehome */
+            scoreHome: number | null;
+            /** Scoreaway */
+            scoreAway: number | null;
+            /** Matchstate */
+            matchState: ("scheduled" | "live" | "final" | "postponed") | null;
+            /** Leaguename */
+            leagueName: string | null;
+            /**
+             * Homename
+             * @description Short name of the home club.
+             */
+            homeName: string | null;
+            /**
+             * Awayname
+             * @description Short name of the away club.
+             */
+            awayName: string | null;
+            /** Holidaycategory */
+            holidayCategory: ("public" | "school") | null;
+            /**
+             * Ishalfday
+             * @description The holiday starts at 13:00.
+             * @default false
+             */
+            isHalfDay: boolean;
+            /**
+             * Isstale
+             * @description The latest refresh of the league's feed failed.
+             * @default false
+             */
+            isStale: boolean;
+        };
         /** FocusRun */
         FocusRun: {
             /** Itemid */
@@ -97,6 +244,56 @@ export interface components {
             /** Completed */
             completed: number;
         };
+        /** FootballClub */
+        FootballClub: {
+            /** Id */
+            id: string;
+            /** Name */
+            name: string;
+            /** Shortname */
+            shortName: string;
+            /**
+             * Aliases
+             * @description Other names of the club, for search.
+             */
+            aliases: string[];
+        };
+        /** FootballLeague */
+        FootballLeague: {
+            /** Id */
+            id: string;
+            /** Name */
+            name: string;
+            /**
+             * Countrycode
+             * @description ISO 3166-1 alpha-2.
+             */
+            countryCode: string;
+            /** Countryname */
+            countryName: string;
+            /**
+             * Hasfeed
+             * @description The operator has configured a feed of fixtures and results.
+             */
+            hasFeed: boolean;
+            /**
+             * Haslivefeed
+             * @description The feed also reports scores during a match.
+             */
+            hasLiveFeed: boolean;
+            /**
+             * Attribution
+             * @description Credit to display with this league's data.
+             */
+            attribution: string | null;
+            /** Clubs */
+            clubs: components["schemas"]["FootballClub"][];
+        };
+        /** HTTPValidationError */
+        HTTPValidationError: {
+            /** Detail */
+            detail?: components["schemas"]["ValidationError"][];
+        };
         /** HealthResponse */
         HealthResponse: {
             /**
@@ -104,6 +301,32 @@ export interface components {
              * @constant
              */
             status: "ok";
+        };
+        /** HolidayCountry */
+        HolidayCountry: {
+            /**
+             * Code
+             * @description ISO 3166-1 alpha-2.
+             */
+            code: string;
+            /** Name */
+            name: string;
+            /**
+             * Hasschoolholidays
+             * @description School holidays are known without a region.
+             */
+            hasSchoolHolidays: boolean;
+            /** Regions */
+            regions: components["schemas"]["HolidayRegion"][];
+        };
+        /** HolidayRegion */
+        HolidayRegion: {
+            /** Code */
+            code: string;
+            /** Name */
+            name: string;
+            /** Hasschoolholidays */
+            hasSchoolHolidays: boolean;
         };
         /** Item */
         Item: {
@@ -443,6 +666,19 @@ export interface components {
             /** Sec */
             sec: number;
         };
+        /** ValidationError */
+        ValidationError: {
+            /** Location */
+            loc: (string | number)[];
+            /** Message */
+            msg: string;
+            /** Error Type */
+            type: string;
+            /** Input */
+            input?: unknown;
+            /** Context */
+            ctx?: Record<string, never>;
+        };
         /** WorkoutSession */
         WorkoutSession: {
             /** Itemid */
@@ -530,6 +766,160 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["HealthResponse"];
+                };
+            };
+            /** @description Service Unavailable */
+            503: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    list_holidays: {
+        parameters: {
+            query: {
+                country: string;
+                region?: string;
+                lang?: "de" | "en" | "tr";
+                category?: "public" | "school";
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ExternalEvent"][];
+                };
+            };
+            /** @description Not Found */
+            404: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Validation Error */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["HTTPValidationError"];
+                };
+            };
+        };
+    };
+    list_holiday_countries: {
+        parameters: {
+            query?: {
+                lang?: "de" | "en" | "tr";
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["HolidayCountry"][];
+                };
+            };
+            /** @description Validation Error */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["HTTPValidationError"];
+                };
+            };
+        };
+    };
+    list_leagues: {
+        parameters: {
+            query?: {
+                lang?: "de" | "en" | "tr";
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["FootballLeague"][];
+                };
+            };
+            /** @description Validation Error */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["HTTPValidationError"];
+                };
+            };
+        };
+    };
+    list_matches: {
+        parameters: {
+            query: {
+                club: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ExternalEvent"][];
+                };
+            };
+            /** @description Not Found */
+            404: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Validation Error */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["HTTPValidationError"];
                 };
             };
             /** @description Service Unavailable */
