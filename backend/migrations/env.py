@@ -5,8 +5,7 @@ import os
 from alembic import context
 from sqlalchemy import NullPool, create_engine
 
-import kadran.app
-import kadran.sync.models  # noqa: F401 - imports every model, which registers its table
+import kadran.app  # noqa: F401 - imports every model, which registers its table
 from kadran.database import Base, build_driver_url
 
 database_url = context.config.attributes.get("database_url") or os.environ["DATABASE_URL"]

@@ -46,4 +46,5 @@ async def open_session(connection: HTTPConnection) -> AsyncIterator[AsyncSession
         yield session
 
 
-DatabaseSession = Annotated[AsyncSession, Depends(open_session)]
+# The function scope returns the connection to the pool before the response is sent to a slow client.
+DatabaseSession = Annotated[AsyncSession, Depends(open_session, scope="function")]

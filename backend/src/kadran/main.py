@@ -1,6 +1,7 @@
 """Production entry point: `uvicorn kadran.main:app`."""
 
 from kadran.app import create_app
-from kadran.settings import Settings
+from kadran.services import create_services
+from kadran.settings import ServiceSettings, Settings
 
-app = create_app(Settings())
+app = create_app(Settings(), create_services(ServiceSettings()))

@@ -1,5 +1,5 @@
 export interface paths {
-    "/health/live": {
+    "/sync": {
         parameters: {
             query?: never;
             header?: never;
@@ -7,10 +7,34 @@ export interface paths {
             cookie?: never;
         };
         /**
-         * Get Liveness
-         * @description Report that the process is serving requests.
+         * Pull Records
+         * @description Return the records that changed after `since`.
          */
-        get: operations["get_liveness"];
+        get: operations["pull_records"];
+        put?: never;
+        /**
+         * Push Records
+         * @description Merge records by last write wins on `(updatedAt, deviceId)`. Repeating a push changes nothing.
+         */
+        post: operations["push_records"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/providers": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * Get Providers
+         * @description Report which identity providers this server accepts.
+         */
+        get: operations["get_providers"];
         put?: never;
         post?: never;
         delete?: never;
@@ -19,19 +43,134 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
-    "/health/ready": {
+    "/auth/email/request": {
         parameters: {
             query?: never;
             header?: never;
             path?: never;
             cookie?: never;
         };
-        /**
-         * Get Readiness
-         * @description Report whether the database answers a query.
-         */
-        get: operations["get_readiness"];
+        get?: never;
         put?: never;
+        /**
+         * Request Email Code
+         * @description Mail a sign-in code. The reply does not depend on whether an account exists.
+         */
+        post: operations["request_email_code"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/email/verify": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Verify Email Code
+         * @description Exchange a code for a session. The first sign-in creates the account.
+         */
+        post: operations["verify_email_code"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/apple": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Sign In With Apple */
+        post: operations["sign_in_with_apple"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/google": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Sign In With Google */
+        post: operations["sign_in_with_google"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/signout": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Sign Out
+         * @description Revoke this session. The user's other sessions stay valid.
+         */
+        post: operations["sign_out"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/account": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Account */
+        get: operations["get_account"];
+        put?: never;
+        post?: never;
+        /**
+         * Delete Account
+         * @description Erase the user with all records and sessions, and revoke the Apple authorization.
+         */
+        delete: operations["delete_account"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/push/device": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /**
+         * Register Push Device
+         * @description Register this session's device for change signals. Stores nothing on a server without a gateway.
+         */
+        put: operations["register_push_device"];
         post?: never;
         delete?: never;
         options?: never;
@@ -119,10 +258,72 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/health/live": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * Get Liveness
+         * @description Report that the process is serving requests.
+         */
+        get: operations["get_liveness"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/health/ready": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * Get Readiness
+         * @description Report whether the database answers a query.
+         */
+        get: operations["get_readiness"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
 }
 export type webhooks = Record<string, never>;
 export interface components {
     schemas: {
+        /** AccountResponse */
+        AccountResponse: {
+            /**
+             * Userid
+             * Format: uuid
+             */
+            userId: string;
+            /** Email */
+            email: string | null;
+        };
+        /** AppleSignInRequest */
+        AppleSignInRequest: {
+            /** Identitytoken */
+            identityToken: string;
+            /**
+             * Nonce
+             * @description The exact value passed to the provider; new for each sign-in.
+             */
+            nonce: string;
+            /** Authorizationcode */
+            authorizationCode: string;
+        };
         /**
          * Badge
          * @description The record id equals `code`.
@@ -135,6 +336,43 @@ export interface components {
              * Format: date-time
              */
             unlockedAt: string;
+        };
+        /** BadgeRecord */
+        BadgeRecord: {
+            /** Id */
+            id: string;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+            /** Deviceid */
+            deviceId: string;
+            /** Deleted */
+            deleted: boolean;
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            collection: "badge";
+            data: components["schemas"]["Badge"] | null;
+        };
+        /** EmailCodeRequest */
+        EmailCodeRequest: {
+            /** Email */
+            email: string;
+            /**
+             * Language
+             * @enum {string}
+             */
+            language: "de" | "en" | "tr";
+        };
+        /** EmailVerifyRequest */
+        EmailVerifyRequest: {
+            /** Email */
+            email: string;
+            /** Code */
+            code: string;
         };
         /** ErrorResponse */
         ErrorResponse: {
@@ -156,6 +394,26 @@ export interface components {
             isSided: boolean;
             /** Met */
             met: number;
+        };
+        /** ExerciseRecord */
+        ExerciseRecord: {
+            /** Id */
+            id: string;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+            /** Deviceid */
+            deviceId: string;
+            /** Deleted */
+            deleted: boolean;
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            collection: "exercise";
+            data: components["schemas"]["Exercise"] | null;
         };
         /**
          * ExternalEvent
@@ -244,6 +502,26 @@ export interface components {
             /** Completed */
             completed: number;
         };
+        /** FocusRunRecord */
+        FocusRunRecord: {
+            /** Id */
+            id: string;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+            /** Deviceid */
+            deviceId: string;
+            /** Deleted */
+            deleted: boolean;
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            collection: "focusRun";
+            data: components["schemas"]["FocusRun"] | null;
+        };
         /** FootballClub */
         FootballClub: {
             /** Id */
@@ -289,11 +567,6 @@ export interface components {
             /** Clubs */
             clubs: components["schemas"]["FootballClub"][];
         };
-        /** HTTPValidationError */
-        HTTPValidationError: {
-            /** Detail */
-            detail?: components["schemas"]["ValidationError"][];
-        };
         /** HealthResponse */
         HealthResponse: {
             /**
@@ -327,6 +600,16 @@ export interface components {
             name: string;
             /** Hasschoolholidays */
             hasSchoolHolidays: boolean;
+        };
+        /** IdentitySignInRequest */
+        IdentitySignInRequest: {
+            /** Identitytoken */
+            identityToken: string;
+            /**
+             * Nonce
+             * @description The exact value passed to the provider; new for each sign-in.
+             */
+            nonce: string;
         };
         /** Item */
         Item: {
@@ -384,6 +667,26 @@ export interface components {
              */
             repeatUntil: string | null;
         };
+        /** ItemRecord */
+        ItemRecord: {
+            /** Id */
+            id: string;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+            /** Deviceid */
+            deviceId: string;
+            /** Deleted */
+            deleted: boolean;
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            collection: "item";
+            data: components["schemas"]["Item"] | null;
+        };
         /** OccurrenceOverride */
         OccurrenceOverride: {
             /** Itemid */
@@ -395,6 +698,26 @@ export interface components {
             occurrenceDate: string;
             /** @description Null removes the occurrence from its series. */
             plan: components["schemas"]["PlanFields"] | null;
+        };
+        /** OccurrenceOverrideRecord */
+        OccurrenceOverrideRecord: {
+            /** Id */
+            id: string;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+            /** Deviceid */
+            deviceId: string;
+            /** Deleted */
+            deleted: boolean;
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            collection: "occurrenceOverride";
+            data: components["schemas"]["OccurrenceOverride"] | null;
         };
         /**
          * OccurrenceStatus
@@ -424,6 +747,26 @@ export interface components {
              * @description Done without a timer or confirmed times.
              */
             isEstimated: boolean;
+        };
+        /** OccurrenceStatusRecord */
+        OccurrenceStatusRecord: {
+            /** Id */
+            id: string;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+            /** Deviceid */
+            deviceId: string;
+            /** Deleted */
+            deleted: boolean;
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            collection: "occurrenceStatus";
+            data: components["schemas"]["OccurrenceStatus"] | null;
         };
         /**
          * PlanFields
@@ -483,6 +826,26 @@ export interface components {
             /** Defaultremindermin */
             defaultReminderMin: number | null;
         };
+        /** ProfileRecord */
+        ProfileRecord: {
+            /** Id */
+            id: string;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+            /** Deviceid */
+            deviceId: string;
+            /** Deleted */
+            deleted: boolean;
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            collection: "profile";
+            data: components["schemas"]["Profile"] | null;
+        };
         /** Project */
         Project: {
             /** Name */
@@ -499,6 +862,77 @@ export interface components {
             endDate: string;
             /** Targetcount */
             targetCount: number;
+        };
+        /** ProjectRecord */
+        ProjectRecord: {
+            /** Id */
+            id: string;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+            /** Deviceid */
+            deviceId: string;
+            /** Deleted */
+            deleted: boolean;
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            collection: "project";
+            data: components["schemas"]["Project"] | null;
+        };
+        /** ProvidersResponse */
+        ProvidersResponse: {
+            /** Apple */
+            apple: boolean;
+            /** Google */
+            google: boolean;
+        };
+        /** PullResponse */
+        PullResponse: {
+            /** Records */
+            records: components["schemas"]["SyncRecord"][];
+            /** Cursor */
+            cursor: string;
+            /** Hasmore */
+            hasMore: boolean;
+            /**
+             * Servertime
+             * Format: date-time
+             */
+            serverTime: string;
+        };
+        /** PushDevice */
+        PushDevice: {
+            /**
+             * Platform
+             * @enum {string}
+             */
+            platform: "ios" | "android";
+            /** Pushtoken */
+            pushToken: string;
+        };
+        /** PushRequest */
+        PushRequest: {
+            /** Records */
+            records: (components["schemas"]["ItemRecord"] | components["schemas"]["OccurrenceOverrideRecord"] | components["schemas"]["OccurrenceStatusRecord"] | components["schemas"]["TimerRecord"] | components["schemas"]["TrackSessionRecord"] | components["schemas"]["TrackChunkRecord"] | components["schemas"]["ExerciseRecord"] | components["schemas"]["WorkoutSessionRecord"] | components["schemas"]["WorkoutSetRecord"] | components["schemas"]["TemplateRecord"] | components["schemas"]["ReadingLogRecord"] | components["schemas"]["FocusRunRecord"] | components["schemas"]["ProjectRecord"] | components["schemas"]["BadgeRecord"] | components["schemas"]["SourceRecord"] | components["schemas"]["ProfileRecord"])[];
+        };
+        /** PushResponse */
+        PushResponse: {
+            /**
+             * Superseded
+             * @description The stored versions that beat pushed records.
+             */
+            superseded: components["schemas"]["SyncRecord"][];
+            /** Rejected */
+            rejected: components["schemas"]["RejectedRecord"][];
+            /**
+             * Servertime
+             * Format: date-time
+             */
+            serverTime: string;
         };
         /** ReadingLog */
         ReadingLog: {
@@ -518,24 +952,47 @@ export interface components {
             /** Endpage */
             endPage: number;
         };
-        /** RecordDataByCollection */
-        RecordDataByCollection: {
-            item: components["schemas"]["Item"];
-            occurrenceOverride: components["schemas"]["OccurrenceOverride"];
-            occurrenceStatus: components["schemas"]["OccurrenceStatus"];
-            timer: components["schemas"]["Timer"];
-            trackSession: components["schemas"]["TrackSession"];
-            trackChunk: components["schemas"]["TrackChunk"];
-            exercise: components["schemas"]["Exercise"];
-            workoutSession: components["schemas"]["WorkoutSession"];
-            workoutSet: components["schemas"]["WorkoutSet"];
-            template: components["schemas"]["Template"];
-            readingLog: components["schemas"]["ReadingLog"];
-            focusRun: components["schemas"]["FocusRun"];
-            project: components["schemas"]["Project"];
-            badge: components["schemas"]["Badge"];
-            source: components["schemas"]["Source"];
-            profile: components["schemas"]["Profile"];
+        /** ReadingLogRecord */
+        ReadingLogRecord: {
+            /** Id */
+            id: string;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+            /** Deviceid */
+            deviceId: string;
+            /** Deleted */
+            deleted: boolean;
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            collection: "readingLog";
+            data: components["schemas"]["ReadingLog"] | null;
+        };
+        /** RejectedRecord */
+        RejectedRecord: {
+            /** Collection */
+            collection: string;
+            /** Id */
+            id: string;
+            /**
+             * Code
+             * @enum {string}
+             */
+            code: "invalid_record" | "record_too_large" | "future_timestamp" | "quota_exceeded";
+        };
+        /** SessionResponse */
+        SessionResponse: {
+            /** Token */
+            token: string;
+            /**
+             * Userid
+             * Format: uuid
+             */
+            userId: string;
         };
         /**
          * Source
@@ -556,12 +1013,53 @@ export interface components {
             /** Isvisible */
             isVisible: boolean;
         };
+        /** SourceRecord */
+        SourceRecord: {
+            /** Id */
+            id: string;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+            /** Deviceid */
+            deviceId: string;
+            /** Deleted */
+            deleted: boolean;
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            collection: "source";
+            data: components["schemas"]["Source"] | null;
+        };
+        SyncRecord: components["schemas"]["ItemRecord"] | components["schemas"]["OccurrenceOverrideRecord"] | components["schemas"]["OccurrenceStatusRecord"] | components["schemas"]["TimerRecord"] | components["schemas"]["TrackSessionRecord"] | components["schemas"]["TrackChunkRecord"] | components["schemas"]["ExerciseRecord"] | components["schemas"]["WorkoutSessionRecord"] | components["schemas"]["WorkoutSetRecord"] | components["schemas"]["TemplateRecord"] | components["schemas"]["ReadingLogRecord"] | components["schemas"]["FocusRunRecord"] | components["schemas"]["ProjectRecord"] | components["schemas"]["BadgeRecord"] | components["schemas"]["SourceRecord"] | components["schemas"]["ProfileRecord"];
         /** Template */
         Template: {
             /** Name */
             name: string;
             /** Sets */
             sets: components["schemas"]["TemplateSet"][];
+        };
+        /** TemplateRecord */
+        TemplateRecord: {
+            /** Id */
+            id: string;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+            /** Deviceid */
+            deviceId: string;
+            /** Deleted */
+            deleted: boolean;
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            collection: "template";
+            data: components["schemas"]["Template"] | null;
         };
         /** TemplateSet */
         TemplateSet: {
@@ -606,6 +1104,26 @@ export interface components {
             /** Endedat */
             endedAt: string | null;
         };
+        /** TimerRecord */
+        TimerRecord: {
+            /** Id */
+            id: string;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+            /** Deviceid */
+            deviceId: string;
+            /** Deleted */
+            deleted: boolean;
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            collection: "timer";
+            data: components["schemas"]["Timer"] | null;
+        };
         /** TrackChunk */
         TrackChunk: {
             /** Sessionid */
@@ -619,6 +1137,26 @@ export interface components {
             segmentIndex: number;
             /** Points */
             points: components["schemas"]["TrackPoint"][];
+        };
+        /** TrackChunkRecord */
+        TrackChunkRecord: {
+            /** Id */
+            id: string;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+            /** Deviceid */
+            deviceId: string;
+            /** Deleted */
+            deleted: boolean;
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            collection: "trackChunk";
+            data: components["schemas"]["TrackChunk"] | null;
         };
         /** TrackPoint */
         TrackPoint: {
@@ -659,25 +1197,32 @@ export interface components {
             /** Splits */
             splits: components["schemas"]["TrackSplit"][];
         };
+        /** TrackSessionRecord */
+        TrackSessionRecord: {
+            /** Id */
+            id: string;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+            /** Deviceid */
+            deviceId: string;
+            /** Deleted */
+            deleted: boolean;
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            collection: "trackSession";
+            data: components["schemas"]["TrackSession"] | null;
+        };
         /** TrackSplit */
         TrackSplit: {
             /** Km */
             km: number;
             /** Sec */
             sec: number;
-        };
-        /** ValidationError */
-        ValidationError: {
-            /** Location */
-            loc: (string | number)[];
-            /** Message */
-            msg: string;
-            /** Error Type */
-            type: string;
-            /** Input */
-            input?: unknown;
-            /** Context */
-            ctx?: Record<string, never>;
         };
         /** WorkoutSession */
         WorkoutSession: {
@@ -692,6 +1237,26 @@ export interface components {
             startedAt: string;
             /** Restendsat */
             restEndsAt: string | null;
+        };
+        /** WorkoutSessionRecord */
+        WorkoutSessionRecord: {
+            /** Id */
+            id: string;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+            /** Deviceid */
+            deviceId: string;
+            /** Deleted */
+            deleted: boolean;
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            collection: "workoutSession";
+            data: components["schemas"]["WorkoutSession"] | null;
         };
         /** WorkoutSet */
         WorkoutSet: {
@@ -721,6 +1286,26 @@ export interface components {
             /** Completedat */
             completedAt: string | null;
         };
+        /** WorkoutSetRecord */
+        WorkoutSetRecord: {
+            /** Id */
+            id: string;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+            /** Deviceid */
+            deviceId: string;
+            /** Deleted */
+            deleted: boolean;
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            collection: "workoutSet";
+            data: components["schemas"]["WorkoutSet"] | null;
+        };
     };
     responses: never;
     parameters: never;
@@ -730,9 +1315,13 @@ export interface components {
 }
 export type $defs = Record<string, never>;
 export interface operations {
-    get_liveness: {
+    pull_records: {
         parameters: {
-            query?: never;
+            query?: {
+                /** @description The cursor of the previous pull; empty for all records. */
+                since?: string;
+                limit?: number;
+            };
             header?: never;
             path?: never;
             cookie?: never;
@@ -745,12 +1334,81 @@ export interface operations {
                     [name: string]: unknown;
                 };
                 content: {
-                    "application/json": components["schemas"]["HealthResponse"];
+                    "application/json": components["schemas"]["PullResponse"];
+                };
+            };
+            /** @description invalid_session */
+            401: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description invalid_cursor */
+            409: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description invalid_request */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
                 };
             };
         };
     };
-    get_readiness: {
+    push_records: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["PushRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PushResponse"];
+                };
+            };
+            /** @description invalid_session */
+            401: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description invalid_request */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_providers: {
         parameters: {
             query?: never;
             header?: never;
@@ -765,11 +1423,408 @@ export interface operations {
                     [name: string]: unknown;
                 };
                 content: {
-                    "application/json": components["schemas"]["HealthResponse"];
+                    "application/json": components["schemas"]["ProvidersResponse"];
                 };
             };
-            /** @description Service Unavailable */
+            /** @description invalid_request */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    request_email_code: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["EmailCodeRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description address_refused */
+            400: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description invalid_request */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description rate_limited */
+            429: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description mail_unavailable */
             503: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    verify_email_code: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["EmailVerifyRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SessionResponse"];
+                };
+            };
+            /** @description invalid_code, code_expired */
+            400: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description invalid_request */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description rate_limited */
+            429: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    sign_in_with_apple: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["AppleSignInRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SessionResponse"];
+                };
+            };
+            /** @description invalid_identity_token */
+            401: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description provider_not_configured */
+            404: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description invalid_request */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description rate_limited */
+            429: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description provider_unavailable */
+            503: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    sign_in_with_google: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["IdentitySignInRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SessionResponse"];
+                };
+            };
+            /** @description invalid_identity_token */
+            401: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description provider_not_configured */
+            404: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description invalid_request */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description rate_limited */
+            429: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description provider_unavailable */
+            503: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    sign_out: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description invalid_session */
+            401: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description invalid_request */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_account: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["AccountResponse"];
+                };
+            };
+            /** @description invalid_session */
+            401: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description invalid_request */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    delete_account: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description invalid_session */
+            401: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description invalid_request */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    register_push_device: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["PushDevice"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description invalid_session */
+            401: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description invalid_request */
+            422: {
                 headers: {
                     [name: string]: unknown;
                 };
@@ -811,13 +1866,13 @@ export interface operations {
                     "application/json": components["schemas"]["ErrorResponse"];
                 };
             };
-            /** @description Validation Error */
+            /** @description invalid_request */
             422: {
                 headers: {
                     [name: string]: unknown;
                 };
                 content: {
-                    "application/json": components["schemas"]["HTTPValidationError"];
+                    "application/json": components["schemas"]["ErrorResponse"];
                 };
             };
         };
@@ -842,13 +1897,13 @@ export interface operations {
                     "application/json": components["schemas"]["HolidayCountry"][];
                 };
             };
-            /** @description Validation Error */
+            /** @description invalid_request */
             422: {
                 headers: {
                     [name: string]: unknown;
                 };
                 content: {
-                    "application/json": components["schemas"]["HTTPValidationError"];
+                    "application/json": components["schemas"]["ErrorResponse"];
                 };
             };
         };
@@ -873,13 +1928,13 @@ export interface operations {
                     "application/json": components["schemas"]["FootballLeague"][];
                 };
             };
-            /** @description Validation Error */
+            /** @description invalid_request */
             422: {
                 headers: {
                     [name: string]: unknown;
                 };
                 content: {
-                    "application/json": components["schemas"]["HTTPValidationError"];
+                    "application/json": components["schemas"]["ErrorResponse"];
                 };
             };
         };
@@ -913,16 +1968,83 @@ export interface operations {
                     "application/json": components["schemas"]["ErrorResponse"];
                 };
             };
-            /** @description Validation Error */
+            /** @description invalid_request */
             422: {
                 headers: {
                     [name: string]: unknown;
                 };
                 content: {
-                    "application/json": components["schemas"]["HTTPValidationError"];
+                    "application/json": components["schemas"]["ErrorResponse"];
                 };
             };
             /** @description Service Unavailable */
+            503: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_liveness: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["HealthResponse"];
+                };
+            };
+            /** @description invalid_request */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_readiness: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["HealthResponse"];
+                };
+            };
+            /** @description invalid_request */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description database_unavailable */
             503: {
                 headers: {
                     [name: string]: unknown;
