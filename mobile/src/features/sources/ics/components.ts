@@ -64,6 +64,18 @@ export function* readComponents(text: string): Generator<Component> {
   yield calendar;
 }
 
+export function isCancelled(component: Component): boolean {
+  return /^CANCELL?ED$/i.test(readValue(component, 'STATUS') ?? '');
+}
+
+export function isRecurring(component: Component): boolean {
+  return component.lines.has('RRULE') || component.lines.has('RDATE');
+}
+
+export function getSequence(component: Component): number {
+  return Number(readValue(component, 'SEQUENCE')) || 0;
+}
+
 export function getLines(component: Component, name: string): string[] {
   return component.lines.get(name) ?? [];
 }

@@ -29,8 +29,15 @@ function readTransitions(observance: Component, lastWallMs: number): Transition[
   }));
 }
 
-/** Builds the zone that a VTIMEZONE defines, exact until a year after `rangeEndMs`. Null if it is invalid. */
-export function createFeedZone(component: Component, rangeEndMs: number): Zone | null {
+/**
+ * Builds the zone that a VTIMEZONE defines, or returns null if it is invalid. Some producers list only the
+ * transitions near the export date, so `fallbackZone` converts times before the first and after the last.
+ */
+export function createFeedZone(
+  component: Component,
+  rangeEndMs: number,
+  fallbackZone: Zone | null,
+): Zone | null {
   let transitions: Transition[];
   try {
     transitions = component.children.flatMap((child) => readTransitions(child, rangeEndMs + 366 * DAY_MS));
@@ -39,9 +46,11 @@ export function createFeedZone(component: Component, rangeEndMs: number): Zone |
   }
   // Latest first: most lookups are for recent times.
   transitions.sort((first, second) => second.wallMs - first.wallMs);
-  const initialOffsetMs = transitions.at(-1)?.offsetBeforeMs;
-  if (initialOffsetMs === undefined) return null;
-  return (wallMs) =>
-    wallMs -
-    (transitions.find((transition) => transition.wallMs <= wallMs)?.offsetAfterMs ?? initialOffsetMs);
+  const [latest, earliest] = [transitions[0], transitions.at(-1)];
+  if (!latest || !earliest) return null;
+  return (wallMs) => {
+    const transition = transitions.find((candidate) => candidate.wallMs <= wallMs);
+    if (fallbackZone && (!transition || transition === latest)) return fallbackZone(wallMs);
+    return wallMs - (transition?.offsetAfterMs ?? earliest.offsetBeforeMs);
+  };
 }

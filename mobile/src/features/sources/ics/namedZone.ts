@@ -6,6 +6,9 @@ import type { Zone } from './types';
 import { WINDOWS_ZONES } from './windowsZones';
 
 const WEEK_MS = 7 * DAY_MS;
+// Lookups are clamped, since feeds use placeholder years such as 0001 and 9999 that the library rejects.
+const MIN_LOOKUP_MS = Date.UTC(1900, 0);
+const MAX_LOOKUP_MS = Date.UTC(2100, 0);
 
 let ianaNamesByAlias: Map<string, string> | undefined;
 
@@ -38,7 +41,7 @@ function findIanaName(zoneId: string): string | undefined {
 
 function createIanaZone(ianaName: string): Zone {
   function getOffset(wallMs: number): number {
-    const isoText = new Date(wallMs).toISOString();
+    const isoText = new Date(Math.min(Math.max(wallMs, MIN_LOOKUP_MS), MAX_LOOKUP_MS)).toISOString();
     return findUtcOffset(tzlib_get_offset(ianaName, isoText.slice(0, 10), isoText.slice(11, 16))) ?? 0;
   }
   const getWeekOffset = memoizeFunction((weekIndex: number) => getOffset(weekIndex * WEEK_MS));

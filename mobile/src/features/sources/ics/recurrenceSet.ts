@@ -13,6 +13,8 @@ import { expandRule, parseRecurrenceRule } from './recurrenceRule';
 import { createTiming, getZone, type Timing } from './timing';
 import type { ExpansionContext, ZoneResolver } from './types';
 
+const MAX_RULE_COUNT = 8;
+
 /**
  * Returns the start instant of the occurrence of `series` that an EXDATE or RECURRENCE-ID refers to.
  * Producers mix value types: a date can refer to a timed occurrence, and a time to an all-day one.
@@ -63,6 +65,7 @@ export function readOccurrences(
   const fromMs = context.rangeStartMs - duration.nominalMs - duration.exactMs - marginMs - DAY_MS;
   const toMs = context.rangeEndMs + marginMs + DAY_MS;
   const ruleTexts = new Set(getLines(master, 'RRULE').map(getLineValue).filter(Boolean));
+  if (ruleTexts.size > MAX_RULE_COUNT) throw new RangeError(`VEVENT has ${ruleTexts.size} RRULE lines`);
   const ruleTimings = [...ruleTexts].flatMap((text) => {
     const rule = parseRecurrenceRule(text);
     return [series.wallMs]

@@ -7,9 +7,17 @@ import type { Zone, ZoneResolver } from './types';
 
 export const convertUtcTime: Zone = (wallMs) => wallMs;
 
-export const convertDeviceTime: Zone = (wallMs) =>
-  // An ISO date-time without the Z suffix is parsed as local time.
-  Date.parse(new Date(wallMs).toISOString().slice(0, -1));
+export const convertDeviceTime: Zone = (wallMs) => {
+  const wall = new Date(wallMs);
+  return new Date(
+    wall.getUTCFullYear(),
+    wall.getUTCMonth(),
+    wall.getUTCDate(),
+    wall.getUTCHours(),
+    wall.getUTCMinutes(),
+    wall.getUTCSeconds(),
+  ).getTime();
+};
 
 /** Resolves a TZID by the feed's VTIMEZONE, then by name. An unknown TZID is read as a floating time. */
 export function createZoneResolver(
@@ -22,7 +30,10 @@ export function createZoneResolver(
   function createZone(zoneId: string): Zone | null {
     if (zoneId === UTC_ZONE_ID) return convertUtcTime;
     const component = componentsById.get(zoneId.replace(/\\/g, '').trim());
-    return (component && createFeedZone(component, rangeEndMs)) ?? createNamedZone(zoneId);
+    const namedZone = createNamedZone(zoneId);
+    // Only an IANA name supplements a VTIMEZONE: Outlook keeps a Windows name for a zone with DST disabled.
+    const fallbackZone = /^[\w./-]+\/[\w-]+$/.test(zoneId) ? namedZone : null;
+    return (component && createFeedZone(component, rangeEndMs, fallbackZone)) ?? namedZone;
   }
 
   const defaultZone = (defaultZoneId ? createZone(defaultZoneId) : null) ?? convertDeviceTime;

@@ -34,12 +34,29 @@ export function createTiming(
   return { wallMs, zone, isAllDay: false, duration: { nominalMs: 0, exactMs } };
 }
 
-export function readTiming(component: Component, zones: ZoneResolver): Timing {
+function readBounds(component: Component) {
   const start = readDate(component, 'DTSTART') ?? readDate(component, 'RECURRENCE-ID');
   if (!start) throw new RangeError('VEVENT has no DTSTART');
   const durationText = readValue(component, 'DURATION');
   const end = readDate(component, 'DTEND') ?? (durationText ? parseDuration(durationText) : undefined);
+  return { start, end };
+}
+
+export function readTiming(component: Component, zones: ZoneResolver): Timing {
+  const { start, end } = readBounds(component);
   return createTiming(start, end, zones.defaultZone, zones);
+}
+
+/** Like readTiming, but returns null without a zone lookup for an event that is outside the range in any zone. */
+export function readTimingNearRange(component: Component, context: ExpansionContext): Timing | null {
+  const { start, end = start } = readBounds(component);
+  const endWallMs = 'wallMs' in end ? end.wallMs : start.wallMs + end.nominalMs + end.exactMs;
+  const isNearRange = overlapsRange(
+    start.wallMs - DAY_MS,
+    Math.max(start.wallMs, endWallMs) + 2 * DAY_MS,
+    context,
+  );
+  return isNearRange ? createTiming(start, end, context.defaultZone, context) : null;
 }
 
 function overlapsRange(startMs: number, endMs: number, { rangeStartMs, rangeEndMs }: ExpansionContext) {
