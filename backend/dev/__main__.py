@@ -9,6 +9,7 @@ from sqlalchemy.exc import DBAPIError
 
 from dev.app import create_dev_app
 from dev.database import apply_migrations, create_database_if_missing, get_database_url
+from dev.feeds.server import serve_dev_feeds
 
 
 def main() -> None:
@@ -19,8 +20,10 @@ def main() -> None:
         reason = str(error.orig).splitlines()[0]
         sys.exit(f"Cannot use PostgreSQL at {make_url(database_url)}; start it or set DATABASE_URL: {reason}")
     apply_migrations(database_url)
-    # All interfaces, so that a phone on the same network can connect.
-    uvicorn.run(create_dev_app(database_url), host="0.0.0.0", port=int(os.environ.get("PORT", "8000")))
+    port = int(os.environ.get("PORT", "8000"))
+    with serve_dev_feeds(database_url) as feeds:
+        # All interfaces, so that a phone on the same network can connect.
+        uvicorn.run(create_dev_app(database_url, feeds=feeds), host="0.0.0.0", port=port)
 
 
 main()

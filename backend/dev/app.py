@@ -8,10 +8,13 @@ from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
 from dev.fakes import create_fake_services
+from dev.feeds.router import create_feeds_router
+from dev.feeds.server import DevFeeds
 from dev.router import router as dev_router
 from kadran.app import create_app
 from kadran.services import Services
 from kadran.settings import Settings
+from kadran.sources.settings import SourceSettings
 
 # The environment overrides these. The limits let test suites sign in many users from one client.
 DEV_DEFAULTS: dict[str, Any] = {
@@ -25,10 +28,15 @@ DEV_DEFAULTS: dict[str, Any] = {
 email_validator.TEST_ENVIRONMENT = True
 
 
-def create_dev_app(database_url: str, services: Services | None = None, **overrides: Any) -> FastAPI:
+def create_dev_app(
+    database_url: str, services: Services | None = None, feeds: DevFeeds | None = None, **overrides: Any
+) -> FastAPI:
     defaults = {name: value for name, value in DEV_DEFAULTS.items() if not os.environ.get(name.upper())}
     settings = Settings(**{**defaults, **overrides, "database_url": database_url})
-    app = create_app(settings, services or create_fake_services())
+    source_settings = feeds.build_settings() if feeds else SourceSettings()
+    app = create_app(settings, services or create_fake_services(), source_settings)
+    if feeds:
+        app.include_router(create_feeds_router(feeds))
     app.include_router(dev_router)
     # The browser preview is served from another origin; phones send no Origin header.
     app.add_middleware(

@@ -1,11 +1,14 @@
 """Creates and migrates development and test databases."""
 
 import os
+from collections.abc import Iterator
+from contextlib import contextmanager
 from pathlib import Path
+from uuid import uuid4
 
 from alembic import command
 from alembic.config import Config
-from sqlalchemy import Engine, NullPool, create_engine, text
+from sqlalchemy import Engine, NullPool, create_engine, make_url, text
 
 from kadran.database import CONNECT_TIMEOUT_SEC, build_driver_url
 
@@ -48,3 +51,16 @@ def create_alembic_config(database_url: str) -> Config:
 
 def apply_migrations(database_url: str) -> None:
     command.upgrade(create_alembic_config(database_url), "head")
+
+
+@contextmanager
+def create_temporary_database() -> Iterator[str]:
+    """Yield the URL of a new migrated database on the server that DATABASE_URL names, then drop it."""
+    url = make_url(get_database_url()).set(database=f"kadran_test_{uuid4().hex}")
+    database_url = url.render_as_string(hide_password=False)
+    create_database_if_missing(database_url)
+    try:
+        apply_migrations(database_url)
+        yield database_url
+    finally:
+        drop_database(database_url)

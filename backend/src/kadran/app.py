@@ -1,6 +1,6 @@
 """Assembles the FastAPI application."""
 
-from collections.abc import AsyncIterator, Sequence
+from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
@@ -13,10 +13,12 @@ from kadran.database import create_database_engine
 from kadran.errors import InvalidRequestError, add_error_handlers, describe_errors
 from kadran.health.router import router as health_router
 from kadran.push.router import router as push_router
-from kadran.scheduler import Job, start_scheduler
+from kadran.scheduler import start_scheduler
 from kadran.services import Services
 from kadran.settings import Settings
+from kadran.sources.football.refresh import create_source_jobs
 from kadran.sources.router import router as sources_router
+from kadran.sources.settings import SourceSettings
 from kadran.sync.limits import MAX_REQUEST_BYTES
 from kadran.sync.notifications import ChangeListener
 from kadran.sync.router import router as sync_router
@@ -45,11 +47,12 @@ def create_api() -> FastAPI:
     return api
 
 
-def create_app(settings: Settings, services: Services, jobs: Sequence[Job] = ()) -> FastAPI:
+def create_app(settings: Settings, services: Services, source_settings: SourceSettings) -> FastAPI:
     app = create_api()
     app.state.settings = settings
     app.state.services = services
-    app.state.jobs = [CLEANUP_JOB, *jobs]
+    app.state.source_settings = source_settings
+    app.state.jobs = [CLEANUP_JOB, *create_source_jobs(source_settings)]
     app.state.engine = create_database_engine(settings.database_url)
     app.state.change_listener = ChangeListener(settings.database_url)
     return app

@@ -3,5 +3,6 @@
 from kadran.app import create_app
 from kadran.services import create_services
 from kadran.settings import ServiceSettings, Settings
+from kadran.sources.settings import SourceSettings
 
-app = create_app(Settings(), create_services(ServiceSettings()))
+app = create_app(Settings(), create_services(ServiceSettings()), SourceSettings())
