@@ -46,7 +46,7 @@ export function createFeedZone(
   }
   // Latest first: most lookups are for recent times.
   transitions.sort((first, second) => second.wallMs - first.wallMs);
-  const [latest, earliest] = [transitions[0], transitions.at(-1)];
+  const [latest, earliest] = [transitions[0], transitions[transitions.length - 1]];
   if (!latest || !earliest) return null;
   return (wallMs) => {
     const transition = transitions.find((candidate) => candidate.wallMs <= wallMs);

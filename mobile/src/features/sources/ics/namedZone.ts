@@ -5,7 +5,8 @@ import { memoizeFunction } from './memoizeFunction';
 import type { Zone } from './types';
 import { WINDOWS_ZONES } from './windowsZones';
 
-const WEEK_MS = 7 * DAY_MS;
+/** An interval with equal offsets at both ends has no transition, so two lookups serve all times in it. */
+const CACHE_INTERVALS_MS = [21 * DAY_MS, 3 * DAY_MS, DAY_MS];
 // Lookups are clamped, since feeds use placeholder years such as 0001 and 9999 that the library rejects.
 const MIN_LOOKUP_MS = Date.UTC(1900, 0);
 const MAX_LOOKUP_MS = Date.UTC(2100, 0);
@@ -40,19 +41,19 @@ function findIanaName(zoneId: string): string | undefined {
 }
 
 function createIanaZone(ianaName: string): Zone {
-  function getOffset(wallMs: number): number {
+  const getOffset = memoizeFunction((wallMs: number) => {
     const isoText = new Date(Math.min(Math.max(wallMs, MIN_LOOKUP_MS), MAX_LOOKUP_MS)).toISOString();
     return findUtcOffset(tzlib_get_offset(ianaName, isoText.slice(0, 10), isoText.slice(11, 16))) ?? 0;
-  }
-  const getWeekOffset = memoizeFunction((weekIndex: number) => getOffset(weekIndex * WEEK_MS));
-  // The library gives a skipped time the offset after the transition; RFC 5545 3.3.5 requires the one before.
-  const getExactOffset = memoizeFunction((wallMs: number) =>
-    Math.min(getOffset(wallMs), getOffset(wallMs - HOUR_MS)),
-  );
+  });
   return (wallMs) => {
-    const weekIndex = Math.floor(wallMs / WEEK_MS);
-    const offsetMs = getWeekOffset(weekIndex);
-    return wallMs - (offsetMs === getWeekOffset(weekIndex + 1) ? offsetMs : getExactOffset(wallMs));
+    // The library gives a skipped time the offset after the transition; RFC 5545 3.3.5 requires the one
+    // before. The offset of the previous hour therefore counts too.
+    const previousHourMs = wallMs - HOUR_MS;
+    for (const intervalMs of CACHE_INTERVALS_MS) {
+      const offsetMs = getOffset(Math.floor(previousHourMs / intervalMs) * intervalMs);
+      if (offsetMs === getOffset(Math.ceil(wallMs / intervalMs) * intervalMs)) return wallMs - offsetMs;
+    }
+    return wallMs - Math.min(getOffset(wallMs), getOffset(previousHourMs));
   };
 }
 
