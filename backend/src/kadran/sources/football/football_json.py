@@ -1,14 +1,24 @@
 """Adapter for a season file in openfootball's football.json format."""
 
+import re
 from datetime import UTC, date, datetime, time
+from typing import Annotated
 from zoneinfo import ZoneInfo
 
-from pydantic import BaseModel, Field
+from pydantic import BaseModel, BeforeValidator, Field
 
 from kadran.sources.football.fixtures import Fixture, GoalCount, TeamName, validate_entries
 
 UNPLAYED_STATUSES = {"postponed", "cancelled", "canceled", "abandoned"}
 
+
+def parse_time(value: object) -> time | None:
+    """Parse `H:MM`. Any other value, such as `TBD`, means that the kick-off is not fixed."""
+    match = re.match(r"([01]?[0-9]|2[0-3]):([0-5][0-9])", str(value))
+    return time(int(match[1]), int(match[2])) if match else None
+
+
+OptionalTime = Annotated[time | None, BeforeValidator(parse_time)]
 ScorePair = tuple[GoalCount, GoalCount]
 
 
@@ -19,7 +29,7 @@ class ScoreEntry(BaseModel):
 class MatchEntry(BaseModel):
     round: str = ""
     local_date: date = Field(alias="date", gt=date(2000, 1, 1), lt=date(2100, 1, 1))
-    local_time: time | None = Field(default=None, alias="time")
+    local_time: OptionalTime = Field(default=None, alias="time")
     team1: TeamName
     team2: TeamName
     score: ScoreEntry | ScorePair | None = None
