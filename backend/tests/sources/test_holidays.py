@@ -39,6 +39,12 @@ def test_region_selects_its_holidays(get_holidays, region, expected_count):
     assert len(filter_by_start(get_holidays(country="de", region=region), "2027-01-06")) == expected_count
 
 
+def test_bavaria_has_assumption_day_marked_as_regional(get_holidays):
+    [event] = filter_by_start(get_holidays(country="DE", region="BY", lang="de"), "2027-08-15")
+
+    assert event["title"] == "Mariä Himmelfahrt (regional)"
+
+
 def test_ramazan_bayrami_2027_has_a_half_day_eve(get_holidays):
     events = filter_by_start(get_holidays(country="TR", lang="tr"), "2027-03")
 

@@ -4,10 +4,16 @@ from typing import Annotated
 from fastapi import APIRouter, Depends, Query, Request
 
 from kadran.database import DatabaseSession
-from kadran.errors import ErrorResponse
+from kadran.errors import describe_errors
 from kadran.records.fields import Language
-from kadran.sources.football.service import build_leagues, list_match_events
-from kadran.sources.holidays.regions import build_countries, resolve_area
+from kadran.sources.football.catalog import UnknownClubError
+from kadran.sources.football.service import MatchesUnavailableError, build_leagues, list_match_events
+from kadran.sources.holidays.regions import (
+    UnknownCountryError,
+    UnknownRegionError,
+    build_countries,
+    resolve_area,
+)
 from kadran.sources.holidays.service import build_holiday_events
 from kadran.sources.schemas import ExternalEvent, FootballLeague, HolidayCategory, HolidayCountry
 from kadran.sources.settings import SourceSettings
@@ -29,7 +35,7 @@ CurrentTime = Annotated[datetime, Depends(get_current_time)]
 CodeParameter = Annotated[str, Query(max_length=60)]
 
 
-@router.get("/holidays", responses={404: {"model": ErrorResponse}})
+@router.get("/holidays", responses=describe_errors(UnknownCountryError, UnknownRegionError))
 def list_holidays(
     now: CurrentTime,
     country: CodeParameter,
@@ -37,7 +43,7 @@ def list_holidays(
     lang: Language = "en",
     category: HolidayCategory = "public",
 ) -> list[ExternalEvent]:
-    """List the holidays of the previous, current and next year. Errors: unknown_country, unknown_region."""
+    """List the holidays of the previous, current and next year."""
     return list(build_holiday_events(resolve_area(country, region), category, lang, now.year))
 
 
@@ -53,9 +59,9 @@ def list_leagues(settings: ActiveSettings, lang: Language = "en") -> list[Footba
     return build_leagues(settings, lang)
 
 
-@router.get("/matches", responses={404: {"model": ErrorResponse}, 503: {"model": ErrorResponse}})
+@router.get("/matches", responses=describe_errors(UnknownClubError, MatchesUnavailableError))
 async def list_matches(
     session: DatabaseSession, settings: ActiveSettings, now: CurrentTime, club: CodeParameter
 ) -> list[ExternalEvent]:
-    """List a club's cached matches; empty without a feed. Errors: unknown_club, matches_unavailable."""
+    """List a club's cached matches. The array is empty if its league has no feed."""
     return await list_match_events(session, settings, club, now)

@@ -7,6 +7,7 @@ from kadran.sources.tables import get_localized_name, read_table
 
 SUFFIX_TRANSLATIONS: dict[str, dict[Language, str]] = {
     " (observed)": {"de": " (Ersatztag)", "en": " (observed)", "tr": " (telafi günü)"},
+    " (regional)": {"de": " (regional)", "en": " (regional)", "tr": " (bölgesel)"},
     " (estimated)": {"de": " (voraussichtlich)", "en": " (estimated)", "tr": " (tahmini)"},
 }
 

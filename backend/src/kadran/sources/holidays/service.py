@@ -39,8 +39,14 @@ def list_package_holidays(area: HolidayArea, years: range, category: str) -> lis
 
 
 def list_public_holidays(area: HolidayArea, years: range) -> list[Holiday]:
-    half_days = list_package_holidays(area, years, "half_day") if area.country == "TR" else []
-    return list_package_holidays(area, years, "public") + half_days
+    holidays = list_package_holidays(area, years, "public")
+    if area.code == "TR":
+        holidays += list_package_holidays(area, years, "half_day")
+    if area.code == "DE-BY":
+        # Assumption Day is statutory in most Bavarian municipalities, including Munich.
+        for holiday in list_package_holidays(area, years, "catholic"):
+            holidays.append(replace(holiday, name=f"{holiday.name} (regional)"))
+    return holidays
 
 
 def merge_consecutive_days(days: list[Holiday]) -> list[Holiday]:

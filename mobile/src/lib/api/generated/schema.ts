@@ -187,7 +187,7 @@ export interface paths {
         };
         /**
          * List Holidays
-         * @description List the holidays of the previous, current and next year. Errors: unknown_country, unknown_region.
+         * @description List the holidays of the previous, current and next year.
          */
         get: operations["list_holidays"];
         put?: never;
@@ -247,7 +247,7 @@ export interface paths {
         };
         /**
          * List Matches
-         * @description List a club's cached matches; empty without a feed. Errors: unknown_club, matches_unavailable.
+         * @description List a club's cached matches. The array is empty if its league has no feed.
          */
         get: operations["list_matches"];
         put?: never;
@@ -1857,7 +1857,7 @@ export interface operations {
                     "application/json": components["schemas"]["ExternalEvent"][];
                 };
             };
-            /** @description Not Found */
+            /** @description unknown_country, unknown_region */
             404: {
                 headers: {
                     [name: string]: unknown;
@@ -1959,7 +1959,7 @@ export interface operations {
                     "application/json": components["schemas"]["ExternalEvent"][];
                 };
             };
-            /** @description Not Found */
+            /** @description unknown_club */
             404: {
                 headers: {
                     [name: string]: unknown;
@@ -1977,7 +1977,7 @@ export interface operations {
                     "application/json": components["schemas"]["ErrorResponse"];
                 };
             };
-            /** @description Service Unavailable */
+            /** @description matches_unavailable */
             503: {
                 headers: {
                     [name: string]: unknown;
