@@ -7,8 +7,8 @@ const HORIZONTAL_MODEL: MotionModel = { accelerationNoise: 0.7, initialVelocityV
 const DISTANCE_PRECISION_M = 0.01;
 /** Phones report optimistic accuracies, so the noise radius is at least this. */
 const MIN_NOISE_RADIUS_M = 5;
-/** Vertices are this many noise radii apart; lateral noise lengthens shorter chords. */
-const VERTEX_SPACING = 2;
+/** Vertices are this many noise radii apart; noise lengthens shorter chords and longer ones cut corners. */
+const VERTEX_SPACING = 2.5;
 /** A displacement of this many noise radii is movement at any speed. */
 const SLOW_MOVEMENT_DISTANCE = 4;
 const MEAN_POSITION_TIME_CONSTANT_SEC = 10;
