@@ -56,6 +56,7 @@ describeTable(
   piano - 40 min. | piano | 40
   a 30-minute walk | walk | 30
   swim 400m 25m | swim 400m 25m
+  sprint planning 45m | sprint planning | 45
   row 500m 15m | row 500m | 15
   run 10k in 55 min | run 10k | 55
   read chapter 4 20 min | read chapter 4 | 20
@@ -81,6 +82,11 @@ describeTable(
   call at five thirty | call | | | 17:30
   call 8 o'clock in the evening | call | | | 20:00
   dinner at 7 | dinner | | | 19:00
+  dinner shopping at 11 | dinner shopping | | | 11:00
+  morning report at 2 | morning report | | | 14:00
+  call 1 hour from now | call | | 03-10 | 11:20
+  work 9-5 | work | 480 | | 09:00
+  sat 10-12 class | class | 120 | 03-13 | 10:00
   movie night 8pm | movie night | | | 20:00
   call in 2 hours | call | | 03-10 | 12:20
   call in half an hour for 10 min | call | 10 | 03-10 | 10:50
@@ -211,6 +217,8 @@ describeTable(
   Amt Montag Morgen | Amt | | 03-15 | 09:00
   Amt heute Abend um 8 | Amt | | 03-10 | 20:00
   Amt Freitagabend 7 Uhr | Amt | | 03-12 | 19:00
+  Amt morgen 9 | Amt | | 03-11 | 09:00
+  Abendessen kaufen 11:30 | Abendessen kaufen | | | 11:30
   Amt morgen um 4 | Amt | | 03-11 | 16:00
   Amt nächsten Mittwoch | Amt | | 03-17
   Amt nächste Woche Freitag | Amt | | 03-19
@@ -253,6 +261,7 @@ describeTable(
   piyano iki buçuk saat | piyano | 150
   piyano 2 buçuk saat | piyano | 150
   piyano 1 sa 20 dk | piyano | 80
+  piyano 1s 30dk | piyano | 90
   piyano çeyrek saat | piyano | 15
   2 saatlik toplantı | toplantı | 120
   PİYANO YARIM SAAT | PİYANO | 30

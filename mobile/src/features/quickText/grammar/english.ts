@@ -29,11 +29,7 @@ const numberValues = {
   nineteen: 19, twenty: 20, thirty: 30, forty: 40, fifty: 50, sixty: 60, seventy: 70, eighty: 80, ninety: 90,
   half: 0.5, quarter: 0.25, 'three quarter': 0.75, couple: 2, noon: 12, midday: 12, midnight: 24,
 };
-const relativeDays = [
-  'today|tonight|tonite',
-  'tomorrow|tomorow|tommorow|tommorrow|tmrw|tmr|tmw',
-  'day after tomorrow',
-];
+const relativeDays = ['today', 'tomorrow|tomorow|tommorow|tommorrow|tmrw|tmr|tmw', 'day after tomorrow'];
 // prettier-ignore
 const weekdays = [
   'sunday|sun', 'monday|mon', 'tuesday|tues|tue', 'wednesday|weds|wed', 'thursday|thurs|thur|thu',
@@ -94,8 +90,8 @@ export const englishGrammar: Grammar = {
   periods,
   periodHints: {
     morning: /\b(?:breakfast|wake|get up|morning|sunrise)\b/,
-    evening: /\b(?:dinner|supper|drinks|party|evening)\b/,
-    night: /\b(?:night|bed|bedtime)\b/,
+    evening: /\b(?:dinner|supper|drinks|evening)\b/,
+    night: /\b(?:night|to bed|bedtime)\b/,
   },
   isTwelveHourClock: true,
   keywords: /\b(?:today|tonight|tomorrow|hours?|minutes)\b|\d ?pm\b|\dam\b/,
@@ -103,6 +99,7 @@ export const englishGrammar: Grammar = {
     ...createRules('date', [
       `${ON}${ISO_DATE}`,
       `${ON}${DOTTED_DATE}`,
+      `${ON}${NOT_AFTER_LABEL}${DAY}\\.${NUMERIC_MONTH}\\.(?= )`,
       `${ON}(?:the )?${NOT_AFTER_LABEL}${DAY}(?:${ORDINAL}|\\.)? ?(?:of )?${MONTH}(?:,? ${YEAR})?`,
       `${ON}${MONTH} ?(?:the )?${DAY}${ORDINAL}?(?:,? ${YEAR})?${NOT_BEFORE_TIME_UNIT}${NOT_BEFORE_UNIT}`,
       // Month first, unless the first number exceeds 12. Without a year or "on", "1/2" is a fraction.
@@ -111,6 +108,7 @@ export const englishGrammar: Grammar = {
         `(?:on |(?![123]/[234]\\b|24/7))${NOT_AFTER_LABEL}${date}${NOT_BEFORE_TIME_UNIT}${NOT_BEFORE_UNIT}`,
       ]),
       `${ON}(?:the )?(?<relativeDay>${joinWords(relativeDays)})`,
+      `${ON}(?<period>tonight|tonite)`,
       `in (?<days>${COUNT}) days?`,
       `(?:${ON}${WEEKDAY} )?in (?<weeks>${COUNT}) weeks?`,
       `in (?<months>${COUNT}) months?`,
@@ -123,6 +121,7 @@ export const englishGrammar: Grammar = {
       `(?:${ON}${WEEKDAY} |on )the ${DAY}${ORDINAL}(?! floor)`,
       `${ON}${UNAMBIGUOUS_WEEKDAY}`,
       `this(?= ${PERIOD})`,
+      `(?!weekend)${WEEKDAY}(?= ${CLOCK}${RANGE_SEPARATOR}\\d)`,
     ]),
     ...createRules('weekdayLabel', requireAdjacentDate(`${ON}${WEEKDAY}`)),
     ...createRules(
@@ -130,9 +129,13 @@ export const englishGrammar: Grammar = {
       durationSources.map((source) => `(?<!\\d ?(?:km?|miles?) )(?<fromNow>in) ${source}`),
     ),
     ...createRules(
+      'time',
+      durationSources.map((source) => `${source} (?<fromNow>from now)`),
+    ),
+    ...createRules(
       'duration',
       durationSources.map(
-        (source) => `(?:(?:for|in) )?(?:about |around |approx\\.? |~|an? (?=\\d))?${source}(?: long)?`,
+        (source) => `(?:(?:for|in) )?(?:about |around |approx\\.? |~|an? (?=\\d))?${source}(?:[ -]long)?`,
       ),
     ),
     ...createRules('time', [

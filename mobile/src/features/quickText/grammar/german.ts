@@ -96,8 +96,8 @@ export const germanGrammar: Grammar = {
   months,
   periods,
   periodHints: {
-    morning: /\b(?:frue?h|aufstehen|wecker|morgen[a-z]{3})/,
-    evening: /abend|party|\bkino\b/,
+    morning: /\b(?:frue?hs|aufstehen|wecker|morgen[a-z]{3})/,
+    evening: /\b(?:abend|kino\b)/,
     night: /\b(?:bett|schlafen)\b/,
   },
   isTwelveHourClock: false,

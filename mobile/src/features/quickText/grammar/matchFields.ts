@@ -29,13 +29,20 @@ function isValidMatch(
       );
     case 'time':
       return (
-        (captures.fromNow ? parseDuration(captures, grammar) : parseTime(captures, null, grammar)) !== null
+        (captures.fromNow ? parseDuration(captures, grammar) : parseTime(captures, {}, grammar)) !== null
       );
     case 'duration':
       return parseDuration(captures, grammar) !== null;
     case 'period':
       return true;
   }
+}
+
+/** Unlike `matchAll`, does not copy the compiled `pattern` on each call. */
+function findMatches(text: string, pattern: RegExp): RegExpExecArray[] {
+  const matches: RegExpExecArray[] = [];
+  for (let match = pattern.exec(text); match; match = pattern.exec(text)) matches.push(match);
+  return matches;
 }
 
 /** Applies the grammar's rules to `foldedText`. Each field matches at most once. */
@@ -45,7 +52,7 @@ export function matchFields(foldedText: string, context: ParseContext): FieldMat
   for (const { field, pattern } of context.grammar.rules) {
     if (fields[field]) continue;
     // Schedule details usually follow the title, so the last match wins: "watch 60 Minutes 45 min".
-    const match = Array.from(maskedText.matchAll(pattern))
+    const match = findMatches(maskedText, pattern)
       .reverse()
       .find(({ groups }) => isValidMatch(field, groups ?? {}, fields, context));
     if (!match) continue;

@@ -15,6 +15,20 @@ const PERIOD_WINDOW_START_MIN: Record<DayPeriod, number> = {
   night: 18 * 60,
 };
 
+/** A title word is weaker evidence, so its window excludes implausible hours: "dinner shopping at 11". */
+const HINT_WINDOW_START_MIN: Record<DayPeriod, number> = {
+  ...PERIOD_WINDOW_START_MIN,
+  morning: 4 * 60,
+  evening: 10 * 60,
+};
+
+export interface PeriodEvidence {
+  /** The period that the text names for the time: "8 in the evening". */
+  period?: DayPeriod;
+  /** The period that a title word suggests: "dinner at 8". */
+  hint?: DayPeriod;
+}
+
 interface Clock {
   minutes: number;
   /** Whether the notation fixes the half of the day: "15", "07:30", "3pm". */
@@ -65,10 +79,11 @@ function getSpokenOffsetMin(
   return fractionMin + parseMinutes(minutesAfter, grammar) - parseMinutes(minutesBefore, grammar);
 }
 
-function disambiguateStart(start: Clock, period: DayPeriod | null, grammar: Grammar): number {
+function disambiguateStart(start: Clock, { period, hint }: PeriodEvidence, grammar: Grammar): number {
   if (start.isExact) return start.minutes;
   if (period) return alignToWindow(start.minutes, PERIOD_WINDOW_START_MIN[period], HALF_DAY_MIN);
   if (start.hasMinutes && !grammar.isTwelveHourClock) return start.minutes;
+  if (hint) return alignToWindow(start.minutes, HINT_WINDOW_START_MIN[hint], HALF_DAY_MIN);
   const isSixPm = grammar.isTwelveHourClock && !start.hasMinutes && start.minutes === EARLIEST_MORNING_MIN;
   return start.minutes < EARLIEST_MORNING_MIN || isSixPm ? start.minutes + HALF_DAY_MIN : start.minutes;
 }
@@ -77,23 +92,23 @@ function disambiguateStart(start: Clock, period: DayPeriod | null, grammar: Gram
  * Reads `start` and `meridiem`, the spoken offsets `minutesAfter`, `minutesBefore` and `hourFraction`, and for a
  * range `end` and `endMeridiem`. Returns null if a time does not exist.
  */
-export function parseTime(captures: Captures, period: DayPeriod | null, grammar: Grammar): TimeSpan | null {
+export function parseTime(captures: Captures, evidence: PeriodEvidence, grammar: Grammar): TimeSpan | null {
   const namedStart = captures.start ? parseClock(captures.start, captures.meridiem, grammar) : null;
   const offsetMin = getSpokenOffsetMin(captures, grammar);
   if (!namedStart || Math.abs(offsetMin) >= 60) return null;
 
   const startMinutes = namedStart.minutes + offsetMin;
   const start = { ...namedStart, minutes: startMinutes < 0 ? startMinutes + DAY_MIN : startMinutes };
-  if (!captures.end) return { startMin: disambiguateStart(start, period, grammar), durationMin: null };
+  if (!captures.end) return { startMin: disambiguateStart(start, evidence, grammar), durationMin: null };
 
   const end = parseClock(captures.end, captures.endMeridiem, grammar);
   if (!end) return null;
 
-  let startMin = disambiguateStart(start, period, grammar);
+  let startMin = disambiguateStart(start, evidence, grammar);
   if (!start.isExact && captures.endMeridiem) {
     // The start lies within the 12 hours before the end: "11-1pm", "2-4pm".
     startMin = (alignToWindow(start.minutes, end.minutes - HALF_DAY_MIN, HALF_DAY_MIN) + DAY_MIN) % DAY_MIN;
-  } else if (end.isExact && !period) {
+  } else if (end.isExact && !evidence.period) {
     startMin = start.minutes;
   }
   const endMin = alignToWindow(end.minutes, startMin + 1, end.isExact ? DAY_MIN : HALF_DAY_MIN);

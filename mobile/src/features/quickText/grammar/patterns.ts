@@ -24,7 +24,7 @@ const WORD_START = `(?<!${WORD_CHARACTER}|[#$€£₺]|${WORD_CHARACTER}[-'/]|\\
 const WORD_END = `(?!${WORD_CHARACTER}|[-']${WORD_CHARACTER}|(?<=\\d)[.,:/]\\d| ?[%€$£₺°])`;
 
 const NUMBER_LABELS =
-  'chapters?|pages?|rooms?|lessons?|exercises|episodes?|version|steps?|level|gate|no\\.?|' +
+  'chapters?|ch\\.?|pp?\\.?|pages?|ages|slides?|questions?|problems?|verses?|rooms?|lessons?|exercises|episodes?|version|steps?|level|gate|no\\.?|' +
   'kapitel|seiten?|raum|zimmer|aufgaben?|lektion|folgen?|gleis|nr\\.?|s\\.|sayfa|bolum|oda|soru|unite|surum';
 const QUANTITY_UNITS =
   'k|km|kg|g|mi|miles?|lbs?|x|times|pages|people|percent|reps|sets|dollars?|euros?|eur|usd|' +

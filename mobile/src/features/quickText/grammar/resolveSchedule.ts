@@ -25,13 +25,10 @@ const DEFAULT_START_HOUR: Record<DayPeriod, number> = {
   night: 20,
 };
 
-function findNamedPeriod({ period, date }: FieldCaptures, grammar: Grammar): DayPeriod | null {
+function findNamedPeriod({ period, date }: FieldCaptures, grammar: Grammar): DayPeriod | undefined {
   // A date can contain its period: "tonight", "Freitagabend".
-  const word = period?.period ?? date?.period ?? date?.relativeDay ?? '';
-  const isTomorrow = !period && !date?.period && grammar.relativeDays[1] === word;
-  return isTomorrow
-    ? null
-    : (PERIODS.find((name) => grammar.periods[name].split('|').includes(word)) ?? null);
+  const word = period?.period ?? date?.period ?? '';
+  return PERIODS.find((name) => grammar.periods[name].split('|').includes(word));
 }
 
 function formatTime(minutes: number): string {
@@ -68,8 +65,8 @@ export function resolveSchedule({ fields, maskedText }: FieldMatches, context: P
   }
 
   const namedPeriod = findNamedPeriod(fields, grammar);
-  const period = namedPeriod ?? PERIODS.find((name) => grammar.periodHints[name]?.test(maskedText)) ?? null;
-  const span = fields.time ? parseTime(fields.time, period, grammar) : null;
+  const hint = PERIODS.find((name) => grammar.periodHints[name]?.test(maskedText));
+  const span = fields.time ? parseTime(fields.time, { period: namedPeriod, hint }, grammar) : null;
   let startMin = span?.startMin ?? null;
   if (startMin === null && namedPeriod) {
     const defaultStartMin = DEFAULT_START_HOUR[namedPeriod] * 60;

@@ -1,4 +1,5 @@
 import {
+  AFTER_DATE,
   AT_PHRASE_END,
   CLOCK,
   createRules,
@@ -19,7 +20,7 @@ export interface DurationVocabulary {
   rangeSeparator: string;
 }
 
-const DISTANCE_ACTIVITY = '(?:swim|sprint|schwimm|yuzme|depar)';
+const DISTANCE_ACTIVITY = '(?:swim|schwimm|yuzme)';
 
 /** Sources of a length such as "1h30", "two hours and 15 minutes" or "45 min", longest form first. */
 export function createDurationSources(vocabulary: DurationVocabulary): string[] {
@@ -50,10 +51,12 @@ export function createAmbiguousTimeRules(rangeSeparator: string): Rule[] {
     `${NOT_AFTER_LABEL}(?<start>${roundDottedClock})${separator}(?<end>${CLOCK})${NOT_BEFORE_UNIT}`,
     ...requireAdjacentDate(`(?<start>${HOUR}\\.[0-5]\\d)${NOT_BEFORE_UNIT}`),
     `${NOT_AFTER_LABEL}(?<start>${roundDottedClock})${NOT_BEFORE_UNIT}`,
+    `${NOT_AFTER_LABEL}(?<start>[6-9]|1\\d|2[0-3]) ?- ?(?<end>${HOUR})$`,
+    `${AFTER_DATE}(?<start>${HOUR})${AT_PHRASE_END}`,
   ]);
 }
 
-/** Sources of a range in which a colon identifies at least one bound as a time: "10-12:30". */
+/** The source of a range in which a colon identifies at least one bound as a time: "10-12:30". */
 export function createColonRangeSource(rangeSeparator: string): string {
   const separator = `(?: ?- ?| (?:${rangeSeparator}) )`;
   return `${NOT_AFTER_LABEL}(?=(?:${CLOCK}${separator})?${HOUR}:)(?<start>${CLOCK})${separator}(?<end>${CLOCK})${NOT_BEFORE_UNIT}`;

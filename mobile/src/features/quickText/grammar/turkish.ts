@@ -1,6 +1,5 @@
 import {
   AFTER_DATE,
-  AT_PHRASE_END,
   BEFORE_TIME,
   CLOCK,
   COLON_CLOCK,
@@ -8,7 +7,6 @@ import {
   DAY,
   DOTTED_DATE,
   FIELD_MASKS,
-  HOUR,
   ISO_DATE,
   joinWords,
   NOT_AFTER_LABEL,
@@ -88,7 +86,7 @@ const MINUTES = `(?:ceyrek|${COUNT})`;
 
 const durationSources = createDurationSources({
   quantity: `${COUNT} ?bucuk|yarim|(?:bir |uc )?ceyrek|${INTEGER_WORD}`,
-  hourUnit: "(?:saat|sa)(?:'?li[kg]ine|'?lik)?",
+  hourUnit: "(?:saat|sa|s(?= ?\\d+ ?dk))(?:'?li[kg]ine|'?lik)?",
   minuteUnit: "(?:dakika|dakka|dak|dk)(?:'?li[kg]ina|'?lik)?",
   conjunction: 've',
   rangeSeparator: 'ila',
@@ -102,7 +100,7 @@ export const turkishGrammar: Grammar = {
   periods,
   periodHints: {
     morning: /\b(?:kahvalti|uyan|kalk|sabah|sahur)/,
-    evening: /\b(?:aksam|parti\b|sinema)/,
+    evening: /\b(?:aksam|sinema)/,
     night: /\b(?:gece\b|uyku\b)/,
   },
   isTwelveHourClock: false,
@@ -158,7 +156,6 @@ export const turkishGrammar: Grammar = {
       `${AFTER_DATE}${START} (?<minutesAfter>bucuk)`,
     ]),
     ...createAmbiguousTimeRules('ile'),
-    ...createRules('time', [`${AFTER_DATE}(?<start>${HOUR})${AT_PHRASE_END}`]),
     ...createRules('date', requireAdjacentField(`(?!${joinWords(weekdayNames)})${WEEKDAY}`)),
     ...createRules('period', [
       `${PERIOD}${BEFORE_TIME}`,
