@@ -1,5 +1,6 @@
 """A signed-in API client and sample records for tests and benchmarks."""
 
+from collections.abc import Iterable
 from dataclasses import dataclass
 from typing import Any
 from uuid import uuid4
@@ -23,6 +24,10 @@ class Account:
         response = self.client.post("/sync", json={"records": records}, headers=self.headers)
         reply: Json = response.raise_for_status().json()
         return reply
+
+    def push_body(self, body: str | bytes | Iterable[bytes]) -> httpx.Response:
+        headers = {**self.headers, "Content-Type": "application/json"}
+        return self.client.post("/sync", content=body, headers=headers)
 
     def pull_page(self, **query: str | int) -> Json:
         page: Json = self.client.get("/sync", params=query, headers=self.headers).raise_for_status().json()

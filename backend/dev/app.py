@@ -18,7 +18,7 @@ from kadran.sources.settings import SourceSettings
 
 # The environment overrides these. The limits let test suites sign in many users from one client.
 DEV_DEFAULTS: dict[str, Any] = {
-    "session_secret": "kadran-development-only-signing-key",
+    "session_secret": "kadran-development-secret-0123456789",
     "codes_per_address_per_hour": 1000,
     "codes_per_client_per_hour": 1_000_000,
     "sign_ins_per_client_per_hour": 1_000_000,

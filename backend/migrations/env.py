@@ -5,7 +5,9 @@ import os
 from alembic import context
 from sqlalchemy import NullPool, create_engine
 
-import kadran.app  # noqa: F401 - imports every model, which registers its table
+# Importing a model registers its table. The app imports all but the one that sync uses through SQL text.
+import kadran.app
+import kadran.sync.models  # noqa: F401
 from kadran.database import Base, build_driver_url
 
 database_url = context.config.attributes.get("database_url") or os.environ["DATABASE_URL"]

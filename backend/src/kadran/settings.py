@@ -42,6 +42,8 @@ class Settings(EnvironmentSettings):
     sign_ins_per_client_per_hour: PositiveInt = 120
     storage_quota_bytes: PositiveInt = 500 * 1024 * 1024
 
+
+class ProductionSettings(Settings):
     @field_validator("session_secret")
     @classmethod
     def reject_weak_secret(cls, session_secret: SecretStr) -> SecretStr:

@@ -2,7 +2,6 @@ from datetime import UTC, datetime
 from typing import Annotated
 
 from fastapi import APIRouter, BackgroundTasks, Query, Response
-from fastapi.concurrency import run_in_threadpool
 from pydantic_core import to_json
 
 from kadran.auth.sessions import CurrentUser, InvalidSessionError
@@ -49,7 +48,7 @@ async def push_records(
     background_tasks: BackgroundTasks,
 ) -> Response:
     """Merge records by last write wins on `(updatedAt, deviceId)`. Repeating a push changes nothing."""
-    records, rejected = await run_in_threadpool(validate_batch, body.records, datetime.now(UTC))
+    records, rejected = validate_batch(body.records, datetime.now(UTC))
     result = await store_records(session, user.id, records, settings.storage_quota_bytes)
     if result.has_changes and services.push_gateway:
         background_tasks.add_task(services.push_gateway.send_message, user.id, {"type": "sync"})
