@@ -57,8 +57,8 @@ def provider_server():
         server.shutdown()
 
 
-@pytest.fixture
-def client(create_client, provider_server):
+@pytest.fixture(name="client")
+def create_provider_client(create_client, provider_server):
     base_url = f"http://127.0.0.1:{provider_server.server_port}"
     settings = ServiceSettings(
         smtp={"host": "smtp.invalid", "sender": "sign-in@example.com"},
