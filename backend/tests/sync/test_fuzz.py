@@ -84,6 +84,16 @@ def generate_mutated_record(draw):
 
 
 @seeded
+@given(record=generate_valid_record())
+def test_record_valid_against_openapi_round_trips(account, record):
+    cursor = account.pull_page()["cursor"]
+
+    assert account.push_records(record)["rejected"] == []
+
+    assert account.pull_page(since=cursor)["records"] == [record]
+
+
+@seeded
 @given(records=st.lists(generate_mutated_record() | any_json, max_size=4))
 def test_arbitrary_records_never_fail_their_batch(account, records):
     valid_record = build_project(f"valid-{next(record_ids)}")

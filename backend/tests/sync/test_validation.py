@@ -54,6 +54,15 @@ def test_updated_at_is_normalized_to_utc_milliseconds(account):
     assert account.pull_records() == [build_project()]
 
 
+@pytest.mark.parametrize("instant", ["2025-03-08T09:00:00.000Z", "2025-03-08T09:00:00.120Z"])
+def test_instant_in_data_round_trips_unchanged(account, instant):
+    badge = build_project("first", collection="badge", data={"code": "first", "unlockedAt": instant})
+
+    account.push_records(badge)
+
+    assert account.pull_records() == [badge]
+
+
 def test_oversized_record_is_rejected_alone(account):
     reply = account.push_records(build_invalid_project(name="a" * 256 * 1024), build_project())
 

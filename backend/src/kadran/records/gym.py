@@ -2,7 +2,7 @@ from typing import Literal
 
 from pydantic import Field
 
-from kadran.records.fields import ActivityLog, Instant, RecordId, Title
+from kadran.records.fields import ActivityLog, Instant, RecordId, SafeInteger, Title
 from kadran.schemas import Schema
 
 
@@ -21,8 +21,8 @@ class WorkoutSession(ActivityLog):
 
 class TemplateSet(Schema):
     exercise_id: RecordId
-    order_index: int = Field(ge=0)
-    superset_group: int | None
+    order_index: SafeInteger
+    superset_group: SafeInteger | None
     side: Literal["L", "R", "both"]
     reps: int = Field(ge=0, le=1000)
     weight_kg: float = Field(ge=0, le=1000)
