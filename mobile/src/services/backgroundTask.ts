@@ -1,0 +1,5 @@
+export type BackgroundTask = object;
+
+export function createDeviceBackgroundTask(): BackgroundTask {
+  return {};
+}

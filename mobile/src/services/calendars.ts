@@ -1,0 +1,5 @@
+export type Calendars = object;
+
+export function createDeviceCalendars(): Calendars {
+  return {};
+}

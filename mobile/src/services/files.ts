@@ -1,0 +1,5 @@
+export type Files = object;
+
+export function createDeviceFiles(): Files {
+  return {};
+}

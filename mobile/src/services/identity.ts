@@ -1,0 +1,5 @@
+export type Identity = object;
+
+export function createDeviceIdentity(): Identity {
+  return {};
+}

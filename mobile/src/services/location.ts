@@ -1,0 +1,5 @@
+export type LocationTracker = object;
+
+export function createDeviceLocationTracker(): LocationTracker {
+  return {};
+}

@@ -1,0 +1,5 @@
+export type LockScreen = object;
+
+export function createDeviceLockScreen(): LockScreen {
+  return {};
+}

@@ -1,0 +1,5 @@
+export type MapProvider = object;
+
+export function createDeviceMapProvider(): MapProvider {
+  return {};
+}

@@ -1,0 +1,5 @@
+export type SecureStorage = object;
+
+export function createDeviceSecureStorage(): SecureStorage {
+  return {};
+}

@@ -1,0 +1,5 @@
+export type Watch = object;
+
+export function createDeviceWatch(): Watch {
+  return {};
+}

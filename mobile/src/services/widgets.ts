@@ -1,0 +1,5 @@
+export type Widgets = object;
+
+export function createDeviceWidgets(): Widgets {
+  return {};
+}
