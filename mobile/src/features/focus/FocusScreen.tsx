@@ -1,0 +1,1 @@
+export { StopwatchScreen as FocusScreen } from '@/features/timers/StopwatchScreen';

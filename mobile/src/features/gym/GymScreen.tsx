@@ -1,0 +1,1 @@
+export { StopwatchScreen as GymScreen } from '@/features/timers/StopwatchScreen';

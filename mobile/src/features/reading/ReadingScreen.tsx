@@ -1,0 +1,1 @@
+export { StopwatchScreen as ReadingScreen } from '@/features/timers/StopwatchScreen';

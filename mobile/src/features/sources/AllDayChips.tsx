@@ -1,0 +1,5 @@
+import type { ImportedEntry } from './importedEntries';
+
+export function AllDayChips(_props: { entries: ImportedEntry[] }) {
+  return null;
+}

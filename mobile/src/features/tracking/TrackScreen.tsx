@@ -1,0 +1,1 @@
+export { StopwatchScreen as TrackScreen } from '@/features/timers/StopwatchScreen';

@@ -1,0 +1,3 @@
+import type { Runtime } from '@/shell/runtime';
+
+export function startWatch(_runtime: Runtime): void {}

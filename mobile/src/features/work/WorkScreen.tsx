@@ -1,0 +1,1 @@
+export { StopwatchScreen as WorkScreen } from '@/features/timers/StopwatchScreen';
