@@ -3,11 +3,9 @@ import concurrently from 'concurrently';
 
 import { getPythonPath } from './pythonEnvironment.mts';
 
-const {
-  PORT: apiPort = '8000',
-  METRO_PORT: metroPort = '8081',
-  PREVIEW_PORT: previewPort = '8082',
-} = process.env;
+const apiPort = process.env.PORT ?? '8000';
+const metroPort = process.env.METRO_PORT ?? '8081';
+const previewPort = process.env.PREVIEW_PORT ?? '8082';
 const expoEnvironment = { EXPO_PUBLIC_API_PORT: apiPort, EXPO_NO_TELEMETRY: '1', BROWSER: 'none' };
 
 const { result } = concurrently(

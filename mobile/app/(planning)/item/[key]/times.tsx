@@ -1,0 +1,1 @@
+export { ActualTimesScreen as default } from '@/features/timers/ActualTimesScreen';
