@@ -1,5 +1,6 @@
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
+const typescriptEslint = require('typescript-eslint');
 
 const devImports = { group: ['@dev/*', '**/dev/**'], message: 'App source must not import from dev/.' };
 const featureImports = {
@@ -12,6 +13,7 @@ const testFiles = ['**/*.test.ts', '**/*.test.tsx'];
 module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', '**/generated', 'backend', 'mobile/ios', 'mobile/android']),
   expoConfig,
+  { files: ['**/*.mts'], extends: [typescriptEslint.configs.base] },
   {
     files: ['**/*.{ts,tsx,mts}'],
     rules: {

@@ -1,0 +1,7 @@
+import type { RecordChange } from '@/lib/records/types';
+
+import type { DemoContext } from './types';
+
+export function buildDemoSources(_context: DemoContext): RecordChange[] {
+  return [];
+}

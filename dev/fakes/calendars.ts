@@ -1,0 +1,7 @@
+import type { Calendars } from '@/services/calendars';
+
+import type { FakeEnvironment } from './environment';
+
+export function createFakeCalendars(_environment: FakeEnvironment): Calendars {
+  return {};
+}

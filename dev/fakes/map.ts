@@ -1,0 +1,7 @@
+import type { MapProvider } from '@/services/map';
+
+import type { FakeEnvironment } from './environment';
+
+export function createFakeMapProvider(_environment: FakeEnvironment): MapProvider {
+  return {};
+}
