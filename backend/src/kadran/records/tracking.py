@@ -16,6 +16,8 @@ class TrackSession(ActivityLog):
     distance_m: float = Field(ge=0)
     elevation_gain_m: float = Field(ge=0)
     splits: list[TrackSplit] = Field(max_length=2000)
+    recording_device_id: RecordId | None = Field(description="The only phone that adds its position.")
+    is_distance_manual: bool = Field(description="`distance_m` was typed and overrides the route's length.")
 
 
 class TrackPoint(Schema):

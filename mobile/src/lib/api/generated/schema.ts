@@ -482,6 +482,13 @@ export interface components {
              */
             isStale: boolean;
         };
+        /** FocusPastPhase */
+        FocusPastPhase: {
+            /** Durationms */
+            durationMs: number;
+            /** Isskipped */
+            isSkipped: boolean;
+        };
         /** FocusRun */
         FocusRun: {
             /** Itemid */
@@ -501,6 +508,11 @@ export interface components {
             rounds: number;
             /** Completed */
             completed: number;
+            /**
+             * Pastphases
+             * @description Rounds and breaks up to the last skip or change of lengths. Later ones use the lengths.
+             */
+            pastPhases: components["schemas"]["FocusPastPhase"][];
         };
         /** FocusRunRecord */
         FocusRunRecord: {
@@ -1196,6 +1208,16 @@ export interface components {
             elevationGainM: number;
             /** Splits */
             splits: components["schemas"]["TrackSplit"][];
+            /**
+             * Recordingdeviceid
+             * @description The only phone that adds its position.
+             */
+            recordingDeviceId: string | null;
+            /**
+             * Isdistancemanual
+             * @description `distance_m` was typed and overrides the route's length.
+             */
+            isDistanceManual: boolean;
         };
         /** TrackSessionRecord */
         TrackSessionRecord: {

@@ -1,0 +1,43 @@
+import { getPlanByDate } from '@/features/items/dayPlan';
+import { getPlannedSpan, type Occurrence } from '@/features/items/occurrence';
+import { getElapsedMs, getTrackedIntervals } from '@/features/timers/timerState';
+import type { Records } from '@/lib/records/types';
+import { HOUR_MS, type LocalDate } from '@/lib/time/localDate';
+import { getDaySpan } from '@/lib/time/timeSpan';
+
+/** A check-in this long before a planned work item starts that item. */
+const EARLY_CHECK_IN_MS = HOUR_MS;
+
+/** The work occurrences that touch the dates, each once. */
+export function listWorkOccurrences(
+  records: Records,
+  fromDate: LocalDate,
+  toDate: LocalDate,
+  nowMs: number,
+): Occurrence[] {
+  const occurrences = [...getPlanByDate(records, fromDate, toDate, nowMs).values()]
+    .flat()
+    .map(({ occurrence }) => occurrence)
+    .filter(({ kind }) => kind === 'work');
+  return [...new Set(occurrences)];
+}
+
+/** The tracked time of `occurrences` from `fromDate` to `toDate` inclusive, net of pauses and cut at midnight. */
+export function sumTrackedMs(
+  records: Records,
+  occurrences: Occurrence[],
+  fromDate: LocalDate,
+  toDate: LocalDate,
+  nowMs: number,
+): number {
+  const intervals = occurrences.flatMap((occurrence) => getTrackedIntervals(records, occurrence));
+  return getElapsedMs(intervals, nowMs, getDaySpan(fromDate, toDate));
+}
+
+/** The planned occurrence that a check-in at `nowMs` belongs to. */
+export function findDueOccurrence(occurrences: Occurrence[], nowMs: number): Occurrence | undefined {
+  return occurrences.find((occurrence) => {
+    const span = occurrence.status === 'planned' ? getPlannedSpan(occurrence) : null;
+    return span !== null && nowMs >= span.startMs - EARLY_CHECK_IN_MS && nowMs < span.endMs;
+  });
+}
