@@ -12,11 +12,19 @@ class Exercise(Schema):
     name: Title
     muscles: list[str] = Field(max_length=20)
     is_sided: bool
+    is_timed: bool
     met: float = Field(gt=0, le=25)
+    is_archived: bool = Field(description="Hidden from the picker. Logged sets keep the name.")
+
+
+class RestPeriod(Schema):
+    started_at: Instant
+    ends_at: Instant
 
 
 class WorkoutSession(ActivityLog):
-    rest_ends_at: Instant | None
+    template_id: RecordId | None
+    rest: RestPeriod | None
 
 
 class TemplateSet(Schema):
@@ -29,6 +37,7 @@ class TemplateSet(Schema):
     duration_sec: int | None = Field(ge=0, le=86400)
     rest_sec: int = Field(ge=0, le=3600)
     is_warmup: bool
+    note: str = Field(max_length=200, description="Equal for all sets of one exercise, like `restSec`.")
 
 
 class WorkoutSet(TemplateSet):

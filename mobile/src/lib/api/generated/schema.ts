@@ -392,8 +392,15 @@ export interface components {
             muscles: string[];
             /** Issided */
             isSided: boolean;
+            /** Istimed */
+            isTimed: boolean;
             /** Met */
             met: number;
+            /**
+             * Isarchived
+             * @description Hidden from the picker. Logged sets keep the name.
+             */
+            isArchived: boolean;
         };
         /** ExerciseRecord */
         ExerciseRecord: {
@@ -996,6 +1003,19 @@ export interface components {
              */
             code: "invalid_record" | "record_too_large" | "future_timestamp" | "quota_exceeded";
         };
+        /** RestPeriod */
+        RestPeriod: {
+            /**
+             * Startedat
+             * Format: date-time
+             */
+            startedAt: string;
+            /**
+             * Endsat
+             * Format: date-time
+             */
+            endsAt: string;
+        };
         /** SessionResponse */
         SessionResponse: {
             /** Token */
@@ -1096,6 +1116,11 @@ export interface components {
             restSec: number;
             /** Iswarmup */
             isWarmup: boolean;
+            /**
+             * Note
+             * @description Equal for all sets of one exercise, like `restSec`.
+             */
+            note: string;
         };
         /** Timer */
         Timer: {
@@ -1257,8 +1282,9 @@ export interface components {
              * Format: date-time
              */
             startedAt: string;
-            /** Restendsat */
-            restEndsAt: string | null;
+            /** Templateid */
+            templateId: string | null;
+            rest: components["schemas"]["RestPeriod"] | null;
         };
         /** WorkoutSessionRecord */
         WorkoutSessionRecord: {
@@ -1303,6 +1329,11 @@ export interface components {
             restSec: number;
             /** Iswarmup */
             isWarmup: boolean;
+            /**
+             * Note
+             * @description Equal for all sets of one exercise, like `restSec`.
+             */
+            note: string;
             /** Sessionid */
             sessionId: string;
             /** Completedat */

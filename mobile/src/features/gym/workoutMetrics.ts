@@ -1,0 +1,81 @@
+import { listSessionRecords } from '@/lib/records/queries';
+import type { RecordData, Records } from '@/lib/records/types';
+import { HOUR_MS } from '@/lib/time/localDate';
+
+import type { Muscle } from './catalog/exerciseCatalog';
+import { DEFAULT_MET } from './catalog/metCategories';
+import { getExercise } from './exercises';
+
+export type WorkoutSet = RecordData<'workoutSet'>;
+export type SetCountByMuscle = ReadonlyMap<Muscle, number>;
+
+/** Used for calories until the profile has a weight. */
+export const FALLBACK_BODY_WEIGHT_KG = 70;
+
+/** The logged weight of this exercise is a counterweight, so it is no load. */
+const ASSISTED_EXERCISE_ID = 'assisted-pull-up';
+
+/** The completed sets of one workout, in order. `sessionId` is the occurrence key. */
+export function listCompletedSets(records: Records, sessionId: string): WorkoutSet[] {
+  return listSessionRecords(records, 'workoutSet', sessionId)
+    .map(({ data }) => data)
+    .filter(({ completedAt }) => completedAt !== null)
+    .sort((first, second) => first.orderIndex - second.orderIndex);
+}
+
+export function listWorkingSets(sets: readonly WorkoutSet[]): WorkoutSet[] {
+  return sets.filter(({ isWarmup }) => !isWarmup);
+}
+
+export function getLoadKg({ exerciseId, weightKg }: WorkoutSet): number {
+  return exerciseId === ASSISTED_EXERCISE_ID ? 0 : weightKg;
+}
+
+/** The sum of load × reps, without warm-up and timed sets. */
+export function getVolumeKg(sets: readonly WorkoutSet[]): number {
+  return listWorkingSets(sets)
+    .filter(({ durationSec }) => durationSec === null)
+    .reduce((sumKg, set) => sumKg + getLoadKg(set) * set.reps, 0);
+}
+
+/** MET × body weight × hours, with the mean MET of `sets`. */
+export function getCalories(
+  records: Records,
+  sets: readonly WorkoutSet[],
+  durationMs: number,
+  bodyWeightKg: number | null,
+): number {
+  const metSum = sets.reduce((sum, { exerciseId }) => sum + getExercise(records, exerciseId).met, 0);
+  const met = sets.length > 0 ? metSum / sets.length : DEFAULT_MET;
+  return met * (bodyWeightKg ?? FALLBACK_BODY_WEIGHT_KG) * (durationMs / HOUR_MS);
+}
+
+/** Epley's formula. Zero for a timed set or one without load. */
+export function estimateOneRepMaxKg(set: WorkoutSet): number {
+  if (set.durationSec !== null || set.reps === 0) return 0;
+  return set.reps === 1 ? getLoadKg(set) : getLoadKg(set) * (1 + set.reps / 30);
+}
+
+/** The working set of one exercise with the highest estimated one-rep max, then duration, then reps. */
+export function findBestSet(sets: readonly WorkoutSet[]): WorkoutSet | undefined {
+  return listWorkingSets(sets).sort(
+    (first, second) =>
+      estimateOneRepMaxKg(second) - estimateOneRepMaxKg(first) ||
+      (second.durationSec ?? 0) - (first.durationSec ?? 0) ||
+      second.reps - first.reps,
+  )[0];
+}
+
+/** Working sets per muscle, highest first. A secondary muscle counts half, and so does a one-sided set. */
+export function countSetsByMuscle(records: Records, sets: readonly WorkoutSet[]): SetCountByMuscle {
+  const setCountByMuscle = new Map<Muscle, number>();
+  const addCount = (muscle: Muscle, count: number) =>
+    setCountByMuscle.set(muscle, (setCountByMuscle.get(muscle) ?? 0) + count);
+  for (const { exerciseId, side } of listWorkingSets(sets)) {
+    const { primaryMuscles, secondaryMuscles } = getExercise(records, exerciseId);
+    const count = side === 'both' ? 1 : 0.5;
+    primaryMuscles.forEach((muscle) => addCount(muscle, count));
+    secondaryMuscles.forEach((muscle) => addCount(muscle, count / 2));
+  }
+  return new Map([...setCountByMuscle].sort((first, second) => second[1] - first[1]));
+}
