@@ -109,11 +109,9 @@ test('the dial coasts after a flick', async ({ page }) => {
       timestamp: startSeconds + step * 0.016,
     });
 
-  await Promise.all([
-    sendMouseEvent('mousePressed', 0),
-    ...[1, 2, 3, 4, 5, 6].map((step) => sendMouseEvent('mouseMoved', step)),
-    sendMouseEvent('mouseReleased', 6),
-  ]);
+  await sendMouseEvent('mousePressed', 0);
+  for (const step of [1, 2, 3, 4, 5, 6]) await sendMouseEvent('mouseMoved', step);
+  await sendMouseEvent('mouseReleased', 6);
 
   await expect.poll(() => getCursorMinute(page)).toBeGreaterThan(12 * 60);
 });
