@@ -22,6 +22,7 @@ export function createFakeNetwork(apiBaseUrl?: string): FakeNetwork {
     },
     openWebSocket(url) {
       requestedUrls.push(url);
+      if (!isConnected) throw new TypeError('Network request failed');
       return new WebSocket(url);
     },
     subscribe: connectionChanges.subscribe,

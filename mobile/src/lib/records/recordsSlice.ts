@@ -8,9 +8,11 @@ export const recordsMerged = createAction<StoredRecord[]>('records/merged');
 /** Overwrites records regardless of their stamps, to change sync bookkeeping. Track points are not touched. */
 export const recordsReplaced = createAction<StoredRecord[]>('records/replaced');
 
-export const namespaceOpened = createAction<{ records: StoredRecord[]; openTodoIds: string[] }>(
-  'records/namespaceOpened',
-);
+export const namespaceOpened = createAction<{
+  namespace: string;
+  records: StoredRecord[];
+  openTodoIds: string[];
+}>('records/namespaceOpened');
 export const shardsLoaded = createAction<StoredRecord[]>('records/shardsLoaded');
 export const historyLoaded = createAction<StoredRecord[]>('records/historyLoaded');
 

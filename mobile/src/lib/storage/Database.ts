@@ -67,12 +67,14 @@ export class Database {
     };
     const paths = listLaunchShardPaths(getLocalDate(this.services.clock.getNow()), index);
     const records = await this.readShards(paths, namespace);
-    await this.flush();
+    // An edit made during a flush is not part of it, and would be lost with the store's records.
+    do await this.flush();
+    while (this.dirtyShards.size > 0);
     this.namespace = namespace;
     this.loadedPaths = new Set(paths);
     this.historyLoad = null;
     this.savedLaunchIndex = encodeValue(index);
-    this.store.dispatch(namespaceOpened({ records, openTodoIds: index.openTodoIds }));
+    this.store.dispatch(namespaceOpened({ namespace, records, openTodoIds: index.openTodoIds }));
   }
 
   /** Loads the remaining shards, once per namespace. A failure blocks the app and can be retried. */

@@ -1,6 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
+import { namespaceOpened } from '@/lib/records/recordsSlice';
+
 export const deviceSchema = z.object({
   deviceId: z.string(),
   /** Names the set of records on screen. Each owner's records have their own namespace. */
@@ -19,6 +21,10 @@ export const deviceSlice = createSlice({
   reducers: {
     deviceChanged: (state, action: PayloadAction<Partial<Device>>) => ({ ...state, ...action.payload }),
   },
+  extraReducers: (builder) =>
+    builder.addCase(namespaceOpened, (state, action) => {
+      state.namespace = action.payload.namespace;
+    }),
 });
 
 export const { deviceChanged } = deviceSlice.actions;

@@ -1,0 +1,45 @@
+import { ApiError, hasErrorCode } from '@/features/account/apiReplies';
+import { expireSession } from '@/features/account/sessionActions';
+import type { AppThunk } from '@/shell/store';
+
+import { loadCheckpoint, resetCheckpoint, type Checkpoint } from './checkpoint';
+import { pullRecords } from './pullRecords';
+import { pushRecords } from './pushRecords';
+import { isCancelled, throwIfCancelled, type SyncRun } from './syncRun';
+import { syncStateChanged } from './syncSlice';
+
+async function exchangeRecords(run: SyncRun, checkpoint: Checkpoint): Promise<void> {
+  await pushRecords(run);
+  await pullRecords(run, checkpoint);
+}
+
+async function exchangeOrReset(run: SyncRun): Promise<void> {
+  try {
+    await exchangeRecords(run, await loadCheckpoint(run));
+  } catch (error) {
+    if (!hasErrorCode(error, 'invalid_cursor')) throw error;
+    throwIfCancelled(run);
+    await exchangeRecords(run, resetCheckpoint(run));
+  }
+}
+
+/**
+ * Pushes the pending records, then pulls. Never rejects: a failure sets `hasFailed`.
+ * Does nothing without a session, before the history is loaded, or during another run.
+ */
+export function syncRecords(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, dependencies) => {
+    const { sync, records } = getState();
+    if (!sync.session || sync.isRunning || !records.isHistoryLoaded) return;
+    const run: SyncRun = { ...dependencies, session: sync.session, dispatch, getState };
+    dispatch(syncStateChanged({ isRunning: true }));
+    let hasFailed = false;
+    try {
+      await exchangeOrReset(run);
+    } catch (error) {
+      hasFailed = true;
+      if (error instanceof ApiError && error.status === 401) dispatch(expireSession(run.session));
+    }
+    if (!isCancelled(run)) dispatch(syncStateChanged({ isRunning: false, hasFailed, progress: null }));
+  };
+}
