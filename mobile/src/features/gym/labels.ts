@@ -3,9 +3,9 @@ import { i18n } from '@/lib/i18n/i18n';
 import { padTwoDigits } from '@/lib/time/localDate';
 
 import type { Muscle } from './catalog/exerciseCatalog';
-import type { WorkoutSet } from './workoutMetrics';
+import type { PersonalRecord } from './personalRecords';
+import type { SetEntry, SetValues } from './workout';
 
-type SetValues = Pick<WorkoutSet, 'weightKg' | 'reps' | 'durationSec'>;
 type NumberFormatter = Pick<Formatter, 'formatNumber'>;
 
 /** "0:45" or "20:00". */
@@ -28,4 +28,22 @@ export function describeSet(set: SetValues, formatter: NumberFormatter, isCompac
 
 export function describeMuscles(muscles: readonly Muscle[]): string {
   return muscles.map((muscle) => i18n.t(`gym.muscles.${muscle}`)).join(' · ');
+}
+
+/** "Set 2", "Set 2 left" or "Warm-up". */
+export function describeSetPosition({ isWarmup, side }: SetEntry, setNumber: number): string {
+  const position = isWarmup ? i18n.t('gym.set.warmup') : i18n.t('gym.set.number', { number: setNumber });
+  return side === 'both' ? position : i18n.t(`gym.set.withSide.${side}`, { position });
+}
+
+/** "2", "2L" or "W". */
+export function abbreviateSetPosition({ isWarmup, side }: SetEntry, setNumber: number): string {
+  const position = isWarmup ? i18n.t('gym.set.warmupShort') : String(setNumber);
+  return side === 'both' ? position : i18n.t(`gym.set.withSideShort.${side}`, { position });
+}
+
+export function formatRecordValue({ metric, value }: PersonalRecord, formatter: NumberFormatter): string {
+  if (metric === 'duration') return formatSeconds(value);
+  if (metric === 'reps') return i18n.t('gym.repCount', { count: value });
+  return formatWeight(value, formatter, metric === 'oneRepMax' ? 1 : 2);
 }

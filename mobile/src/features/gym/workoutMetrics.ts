@@ -7,6 +7,7 @@ import { DEFAULT_MET } from './catalog/metCategories';
 import { getExercise } from './exercises';
 
 export type WorkoutSet = RecordData<'workoutSet'>;
+export type MeasuredSet = Omit<WorkoutSet, 'sessionId'>;
 export type SetCountByMuscle = ReadonlyMap<Muscle, number>;
 
 /** Used for calories until the profile has a weight. */
@@ -27,7 +28,7 @@ export function listWorkingSets(sets: readonly WorkoutSet[]): WorkoutSet[] {
   return sets.filter(({ isWarmup }) => !isWarmup);
 }
 
-export function getLoadKg({ exerciseId, weightKg }: WorkoutSet): number {
+export function getLoadKg({ exerciseId, weightKg }: MeasuredSet): number {
   return exerciseId === ASSISTED_EXERCISE_ID ? 0 : weightKg;
 }
 
@@ -51,7 +52,7 @@ export function getCalories(
 }
 
 /** Epley's formula. Zero for a timed set or one without load. */
-export function estimateOneRepMaxKg(set: WorkoutSet): number {
+export function estimateOneRepMaxKg(set: MeasuredSet): number {
   if (set.durationSec !== null || set.reps === 0) return 0;
   return set.reps === 1 ? getLoadKg(set) : getLoadKg(set) * (1 + set.reps / 30);
 }

@@ -1,0 +1,58 @@
+import { getStoredRecord, listRecords } from '@/lib/records/queries';
+import type { LiveRecord, RecordChange, Records } from '@/lib/records/types';
+
+import { findPreviousSet, listLastSets, type ExerciseHistory } from '../exerciseHistory';
+import {
+  flattenWorkout,
+  groupSets,
+  hasValues,
+  pickSetValues,
+  type TemplateSet,
+  type Workout,
+} from '../workout';
+
+export function listTemplates(records: Records, localeTag: string): LiveRecord<'template'>[] {
+  return [...listRecords(records, 'template')].sort((first, second) =>
+    first.data.name.localeCompare(second.data.name, localeTag),
+  );
+}
+
+export function putTemplate(templateId: string, name: string, workout: Workout): RecordChange {
+  const sets = flattenWorkout(workout).map(({ id, completedAt, ...set }) => set);
+  return { collection: 'template', id: templateId, data: { name, sets } };
+}
+
+/** Set ids derive from `idPrefix`, so two phones that start the same occurrence write the same records. */
+export function toWorkout(sets: readonly TemplateSet[], idPrefix: string): Workout {
+  return groupSets(sets.map((set, index) => ({ ...set, id: `${idPrefix}-${index}`, completedAt: null })));
+}
+
+/**
+ * The template's sets with the values of its latest workout, unless the template was saved after that workout.
+ * Sets that are still blank take the exercise's last values.
+ */
+export function buildTemplateWorkout(
+  records: Records,
+  history: ExerciseHistory,
+  templateId: string,
+  idPrefix: string,
+): Workout {
+  const template = getStoredRecord(records, 'template', templateId);
+  if (template?.collection !== 'template' || !template.data) return [];
+  const savedAtMs = Date.parse(template.updatedAt);
+  return toWorkout(template.data.sets, idPrefix).map((group) =>
+    group.map((entry) => {
+      const templateLog = history
+        .get(entry.exerciseId)
+        ?.find((log) => log.templateId === templateId && log.startMs >= savedAtMs);
+      const lastSets = listLastSets(history, entry.exerciseId);
+      const sets = entry.sets.map((set) => {
+        const sourceSet =
+          findPreviousSet(templateLog?.sets ?? [], entry.sets, set) ??
+          (hasValues(set) ? set : findPreviousSet(lastSets, entry.sets, set));
+        return { ...set, ...pickSetValues(sourceSet ?? set) };
+      });
+      return { ...entry, sets };
+    }),
+  );
+}
