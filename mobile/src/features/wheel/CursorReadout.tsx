@@ -52,8 +52,10 @@ export function CursorReadout({
   const timedEntries = entries.filter(isTimedEntry);
 
   function handleStep(cursorMinute: number, previousCursorMinute: number) {
-    if (store.getState().wheel.selectedDate === null) return;
-    store.dispatch(dateScrubbed(fromEpochDay(Math.floor(cursorMinute / MINUTES_PER_DAY))));
+    const { selectedDate } = store.getState().wheel;
+    if (selectedDate === null) return;
+    const cursorDate = fromEpochDay(Math.floor(cursorMinute / MINUTES_PER_DAY));
+    if (cursorDate !== selectedDate) store.dispatch(dateScrubbed(cursorDate));
     const [from, to] = [wrapMinute(previousCursorMinute), wrapMinute(cursorMinute)];
     const isCrossed = (edgeMinute: number) => from < edgeMinute !== to < edgeMinute;
     const hasPassedEdge = timedEntries.some(
