@@ -9,7 +9,14 @@ import { isCancelled, throwIfCancelled, type SyncRun } from './syncRun';
 import { syncStateChanged } from './syncSlice';
 
 async function exchangeRecords(run: SyncRun, checkpoint: Checkpoint): Promise<void> {
-  await pushRecords(run);
+  try {
+    await pushRecords(run);
+  } catch (error) {
+    // A batch that the server keeps refusing must not hold back the changes of other devices.
+    const isRefused = error instanceof ApiError && error.status !== null && error.status !== 401;
+    if (isRefused) await pullRecords(run, checkpoint);
+    throw error;
+  }
   await pullRecords(run, checkpoint);
 }
 
