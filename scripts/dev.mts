@@ -1,4 +1,6 @@
 // Starts the API, Metro for the phone and the browser preview. Ctrl-C, or the exit of any one, stops all.
+import { PassThrough } from 'node:stream';
+
 import concurrently from 'concurrently';
 
 import { getPythonPath } from './pythonEnvironment.mts';
@@ -7,6 +9,11 @@ const apiPort = process.env.PORT ?? '8000';
 const metroPort = process.env.METRO_PORT ?? '8081';
 const previewPort = process.env.PREVIEW_PORT ?? '8082';
 const expoEnvironment = { EXPO_PUBLIC_API_PORT: apiPort, EXPO_NO_TELEMETRY: '1', BROWSER: 'none' };
+
+// Each process gets Ctrl-C twice, from the terminal and from concurrently, and reports that with a stack trace.
+const outputStream = new PassThrough();
+outputStream.pipe(process.stdout);
+process.on('SIGINT', () => outputStream.unpipe().resume());
 
 const { result } = concurrently(
   [
@@ -24,7 +31,7 @@ const { result } = concurrently(
       env: expoEnvironment,
     },
   ],
-  { killOthersOn: ['failure', 'success'], prefixColors: 'auto' },
+  { killOthersOn: ['failure', 'success'], prefixColors: 'auto', outputStream },
 );
 
 console.log(`

@@ -34,7 +34,7 @@ export function seedStorage(services: Services, name: SeedName): Promise<void> {
   };
   const plan =
     name === 'demo'
-      ? [...buildDemoPlan(context), ...buildDemoSources(context)]
+      ? [...buildDemoPlan(context), ...buildDemoSources(context, services.network.apiBaseUrl)]
       : buildHistory(context, FIVE_YEARS_IN_DAYS);
   return writeSeed(services, addActivityLogs(plan, context));
 }

@@ -12,6 +12,7 @@ import { useEffect } from 'react';
 import { ToastHost } from '@/components/feedback/ToastHost';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import { useTheme } from '@/contexts/ThemeContext';
+import { useSessionExpiry } from '@/features/account/useSessionExpiry';
 import { BadgeCelebration } from '@/features/badges/BadgeCelebration';
 import { useLaunchScreens } from '@/features/overview/useLaunchScreens';
 import { useNotificationLinks } from '@/features/reminders/useNotificationLinks';
@@ -36,6 +37,7 @@ function Navigator() {
   const isHistoryLoaded = useAppSelector((state) => state.records.isHistoryLoaded);
   useLaunchScreens();
   useNotificationLinks();
+  useSessionExpiry();
 
   // Effects run after the first frame, so the history does not delay the wheel.
   useEffect(() => {

@@ -22,7 +22,8 @@ function measureHistory(records: Records, today: LocalDate) {
     runKm: (totalsByKind.get('run')?.distanceM ?? 0) / 1000,
     cycleKm: (totalsByKind.get('cycle')?.distanceM ?? 0) / 1000,
     longestRunKm: runs.reduce((longestM, { distanceM }) => Math.max(longestM, distanceM), 0) / 1000,
-    reachedProjectCount: listProjectProgress(records, today).filter(({ state }) => state === 'reached').length,
+    reachedProjectCount: listProjectProgress(records, today).filter(({ state }) => state === 'reached')
+      .length,
   };
 }
 

@@ -27,10 +27,19 @@ function recordUnlocks({ store, services }: Runtime, previous: Records, next: Re
   if (changedIdCount === 0) return;
 
   const nowMs = services.clock.getNow();
-  const { unrecordedCodes, celebratedCodes } = findUnlocks(previous, next, changedIdCount, getLocalDate(nowMs));
+  const { unrecordedCodes, celebratedCodes } = findUnlocks(
+    previous,
+    next,
+    changedIdCount,
+    getLocalDate(nowMs),
+  );
   const changes = missingCodes
     .filter((code) => unrecordedCodes.includes(code))
-    .map((code): RecordChange => ({ collection: 'badge', id: code, data: { code, unlockedAt: toIsoInstant(nowMs) } }));
+    .map((code): RecordChange => ({
+      collection: 'badge',
+      id: code,
+      data: { code, unlockedAt: toIsoInstant(nowMs) },
+    }));
   store.dispatch(commitChanges(changes));
   if (celebratedCodes.length > 0) emitCelebration(store, celebratedCodes);
 }

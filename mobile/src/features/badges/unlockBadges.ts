@@ -32,7 +32,12 @@ function listUnrecordedCodes(records: Records, today: LocalDate): BadgeCode[] {
 }
 
 /** A write that changes several done occurrences at once, such as a restore, is not celebrated. */
-export function findUnlocks(previous: Records, next: Records, changedIdCount: number, today: LocalDate): Unlocks {
+export function findUnlocks(
+  previous: Records,
+  next: Records,
+  changedIdCount: number,
+  today: LocalDate,
+): Unlocks {
   const previousCodes = listUnrecordedCodes(previous, today);
   const newCodes = listUnrecordedCodes(next, today).filter((code) => !previousCodes.includes(code));
   return {

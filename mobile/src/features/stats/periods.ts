@@ -57,7 +57,8 @@ export function getTrailingRange(toDate: LocalDate, dayCount: number): DateRange
 
 /** The ranges of a chart's bars: days in a week or month, months in a year, and years in all time. */
 export function listBuckets({ unit, fromDate, toDate }: Period): DateRange[] {
-  if (unit === 'year') return Array.from({ length: 12 }, (_, index) => getMonthRange(addMonths(fromDate, index)));
+  if (unit === 'year')
+    return Array.from({ length: 12 }, (_, index) => getMonthRange(addMonths(fromDate, index)));
   if (unit === 'all') {
     const yearCount = getYear(toDate) - getYear(fromDate) + 1;
     return Array.from({ length: yearCount }, (_, index) => getYearRange(getYear(fromDate) + index));

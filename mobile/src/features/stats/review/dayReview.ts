@@ -2,7 +2,13 @@ import { getPlannedSpan, type Occurrence } from '@/features/items/occurrence';
 import { getElapsedMs, getTrackedIntervals } from '@/features/timers/timerState';
 import type { ActivityKind, Records } from '@/lib/records/types';
 import { MINUTE_MS, type LocalDate } from '@/lib/time/localDate';
-import { getDaySpan, getOverlapMs, splitAtMidnight, type MinuteRange, type TimeSpan } from '@/lib/time/timeSpan';
+import {
+  getDaySpan,
+  getOverlapMs,
+  splitAtMidnight,
+  type MinuteRange,
+  type TimeSpan,
+} from '@/lib/time/timeSpan';
 
 import { listComparedOccurrences } from '../planComparison';
 
@@ -38,7 +44,8 @@ function findDifference(records: Records, occurrence: Occurrence, nowMs: number)
 
   const plannedMs = durationMin * MINUTE_MS;
   if (status === 'skipped') return { occurrence, type: 'skipped', durationMs: plannedMs };
-  if (status === 'planned' && plannedSpan.endMs <= nowMs) return { occurrence, type: 'missed', durationMs: plannedMs };
+  if (status === 'planned' && plannedSpan.endMs <= nowMs)
+    return { occurrence, type: 'missed', durationMs: plannedMs };
   if (actualStartMs === null) return null;
 
   // A running item can still reach its planned length.
@@ -59,7 +66,9 @@ export function reviewDay(records: Records, date: LocalDate, nowMs: number): Day
     splitAtMidnight(span, date, date).map(({ startMinute, endMinute }) => ({ kind, startMinute, endMinute }));
 
   return {
-    plannedArcs: compared.flatMap(({ occurrence, plannedSpan }) => (plannedSpan ? listArcs(occurrence, plannedSpan) : [])),
+    plannedArcs: compared.flatMap(({ occurrence, plannedSpan }) =>
+      plannedSpan ? listArcs(occurrence, plannedSpan) : [],
+    ),
     actualArcs: compared.flatMap(({ occurrence, intervals }) =>
       intervals.flatMap(({ startMs, endMs }) => listArcs(occurrence, { startMs, endMs: endMs ?? nowMs })),
     ),
