@@ -18,6 +18,8 @@ import { ItemForm } from './form/ItemForm';
 const START_STEP_MS = 15 * MINUTE_MS;
 const OTHER_DAY_START_TIME = '09:00';
 
+const recordIdSchema = z.string().min(1).max(200).nullable().catch(null);
+
 /** Parameters can come from a link, so an invalid one is ignored. */
 const parametersSchema = z.object({
   title: z.string().catch(''),
@@ -25,7 +27,16 @@ const parametersSchema = z.object({
   time: z.iso.time({ precision: -1 }).optional().catch(undefined),
   durationMin: z.coerce.number().int().catch(DEFAULT_DURATION_MIN),
   kind: z.enum(ACTIVITY_KINDS).catch('general'),
-  projectId: z.string().min(1).max(200).nullable().catch(null),
+  type: z.enum(['event', 'todo']).catch('event'),
+  repeat: z.enum(['none', 'daily', 'weekdays', 'weekly']).catch('none'),
+  /** ISO weekdays as digits, such as 14 for Monday and Thursday. */
+  weekdays: z
+    .string()
+    .regex(/^[1-7]{1,7}$/)
+    .transform((digits) => [...digits].map(Number))
+    .catch([]),
+  projectId: recordIdSchema,
+  templateId: recordIdSchema,
 });
 
 function buildDefaults(rawParameters: unknown, state: RootState, nowMs: number) {
@@ -34,10 +45,11 @@ function buildDefaults(rawParameters: unknown, state: RootState, nowMs: number) 
   const startDate = date ?? state.wheel.selectedDate ?? getLocalDate(nextStartMs);
   const defaultTime =
     startDate === getLocalDate(nextStartMs) ? getLocalTime(nextStartMs) : OTHER_DAY_START_TIME;
+  const startTime = time ?? (fields.type === 'todo' ? null : defaultTime);
   const reminderMin = selectProfile(state).defaultReminderMin;
   return {
     defaultTime,
-    initialItem: createItem({ ...fields, startDate, startTime: time ?? defaultTime, reminderMin }),
+    initialItem: createItem({ ...fields, startDate, startTime, reminderMin }),
   };
 }
 

@@ -43,7 +43,7 @@ export function RepeatSheet({ item, onChange, onClose }: ItemFieldProps & { onCl
             <Chip
               key={weekday}
               isMultiSelect
-              label={formatWeekday(weekday, 'weekdayNarrow')}
+              label={formatWeekday(weekday)}
               accessibilityLabel={formatWeekday(weekday, 'weekdayLong')}
               isSelected={selectedWeekdays.includes(weekday)}
               onPress={() => toggleWeekday(weekday)}
