@@ -1,7 +1,17 @@
-import type { LockScreen } from '@/services/lockScreen';
+import type { LockScreen, LockScreenContent } from '@/services/lockScreen';
 
 import type { FakeEnvironment } from './environment';
 
-export function createFakeLockScreen(_environment: FakeEnvironment): LockScreen {
-  return {};
+export interface FakeLockScreen extends LockScreen {
+  getContent: () => LockScreenContent | undefined;
+}
+
+export function createFakeLockScreen(_environment: FakeEnvironment): FakeLockScreen {
+  let content: LockScreenContent | undefined;
+  return {
+    async publish(newContent) {
+      content = newContent;
+    },
+    getContent: () => content,
+  };
 }

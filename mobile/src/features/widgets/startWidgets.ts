@@ -1,3 +1,17 @@
+import { selectFormatter } from '@/features/settings/profile';
 import type { Runtime } from '@/shell/runtime';
 
-export function startWidgets(_runtime: Runtime): void {}
+import { observeSnapshot } from './observeSnapshot';
+import { buildLockScreenContent, buildWidgetContent } from './widgetContent';
+
+/** Keeps the home-screen widgets and the lock screen up to date. */
+export function startWidgets(runtime: Runtime): void {
+  const { widgets, lockScreen } = runtime.services;
+  const republish = observeSnapshot(runtime, async (snapshot, nowMs) => {
+    await Promise.all([
+      widgets.publish(buildWidgetContent(snapshot, nowMs, selectFormatter(runtime.store.getState()))),
+      lockScreen.publish(buildLockScreenContent(snapshot, nowMs)),
+    ]);
+  });
+  widgets.setRefreshHandler(republish);
+}

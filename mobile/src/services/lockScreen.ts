@@ -1,5 +1,0 @@
-export type LockScreen = object;
-
-export function createDeviceLockScreen(): LockScreen {
-  return {};
-}

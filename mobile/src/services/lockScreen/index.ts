@@ -1,0 +1,2 @@
+export { createDeviceLockScreen } from './deviceLockScreen';
+export type { LockScreen, LockScreenContent } from './types';

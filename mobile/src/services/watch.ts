@@ -1,5 +1,0 @@
-export type Watch = object;
-
-export function createDeviceWatch(): Watch {
-  return {};
-}

@@ -1,0 +1,2 @@
+export { createDeviceWatch } from './deviceWatch';
+export type { Watch } from './types';

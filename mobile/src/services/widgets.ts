@@ -1,5 +1,0 @@
-export type Widgets = object;
-
-export function createDeviceWidgets(): Widgets {
-  return {};
-}

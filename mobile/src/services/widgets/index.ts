@@ -1,0 +1,2 @@
+export { createDeviceWidgets } from './deviceWidgets';
+export type { WidgetContent, Widgets } from './types';
