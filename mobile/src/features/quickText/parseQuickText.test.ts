@@ -336,6 +336,46 @@ describeTable(
 `,
 );
 
+describeTable(
+  'informal times and dates',
+  'en',
+  `
+  nap now 20 min | nap | 20 | 03-10 | 10:20
+  coffee in 10 | coffee | | 03-10 | 10:30
+  haircut sat 11 | haircut | | 03-13 | 11:00
+  brunch sunday 11ish | brunch | | 03-14 | 11:00
+  taxes end of month | taxes | | 03-31
+  rent by the end of next month | rent | | 04-30
+  pause the plan for now
+  check in 10
+  `,
+);
+
+describeTable(
+  'informal times and dates',
+  'de',
+  `
+  Pause jetzt 10 min | Pause | 10 | 03-10 | 10:20
+  Friseur morgen 15h | Friseur | | 03-11 | 15:00
+  Friseur Sa 11 | Friseur | | 03-13 | 11:00
+  Fasten 16h | Fasten | 960
+  Bericht Ende des Monats | Bericht | | 03-31
+  `,
+);
+
+describeTable(
+  'informal times and dates',
+  'tr',
+  `
+  şimdi mola 10 dk | mola | 10 | 03-10 | 10:20
+  berber cmt 11 | berber | | 03-13 | 11:00
+  yarın 14 30 toplantı | toplantı | | 03-11 | 14:30
+  yarın 14 30 dk toplantı | toplantı | 30 | 03-11 | 14:00
+  kira ay sonunda | kira | | 03-31
+  ay sonu raporu
+  `,
+);
+
 test('decomposed diacritics match like composed ones', () => {
   const result = parseQuickText('Büro übermorgen'.normalize('NFD'), { now: NOW, language: 'de' });
   expect(result).toMatchObject({ title: 'Büro', date: '2027-03-12' });

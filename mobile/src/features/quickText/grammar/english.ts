@@ -116,12 +116,13 @@ export const englishGrammar: Grammar = {
       `${ON}${WEEKDAY} (?<nextWeek>next week)`,
       `${ON}(?<nextWeek>next)(?: week,?(?: on)?)? ${WEEKDAY}`,
       `${ON}(?<nextWeek>next week)`,
+      `(?:${ON}|at )(?:the )?(?<monthEnd>end of (?:(?:the |this )?month|(?<nextMonth>next month)))`,
       `${ON}(?<nextMonth>next month)`,
       `${ON}(?:this (?:coming )?|coming |on |(?:on|at|over) the (?=weekend))${WEEKDAY}`,
       `(?:${ON}${WEEKDAY} |on )the ${DAY}${ORDINAL}(?! floor)`,
       `${ON}${UNAMBIGUOUS_WEEKDAY}`,
       `this(?= ${PERIOD})`,
-      `(?!weekend)${WEEKDAY}(?= ${CLOCK}${RANGE_SEPARATOR}\\d)`,
+      `(?!weekend)${WEEKDAY}(?= ${CLOCK}(?:${RANGE_SEPARATOR}\\d|$))`,
     ]),
     ...createRules('weekdayLabel', requireAdjacentDate(`${ON}${WEEKDAY}`)),
     ...createRules(
@@ -151,6 +152,7 @@ export const englishGrammar: Grammar = {
       `at ${START}${RANGE_SEPARATOR}${END}${NOT_BEFORE_UNIT}`,
       `${AT}(?<start>${HOUR_WORD}) (?<minutesAfter>fifteen|thirty|forty[ -]five)(?: ?(?<meridiem>${MERIDIEM}))?`,
       `${AT}(?<start>${NAMED_CLOCK}|1?\\d[0-5]\\d)(?: o'?clock)? ?(?<meridiem>${MERIDIEM}|(?<=\\d)p)`,
+      `${AT}(?<start>${CLOCK})[ -]?ish`,
       `${AT}(?<start>${COLON_CLOCK}|(?:12 )?(?:noon|midnight)${AT_PHRASE_END})`,
       `${AT}${START} o'?clock`,
       `(?<!\\blook(?:ing)? )(?:at (?:about |around )?|@ ?)${START}(?:ish)?${NOT_BEFORE_UNIT}${NOT_BEFORE_STREET}`,
@@ -160,6 +162,8 @@ export const englishGrammar: Grammar = {
     ...createAmbiguousTimeRules(UNTIL),
     ...createRules('time', [
       `(?<=${FIELD_MASKS.date}(?: [a-z]+(?:ing|noon|ght))? )(?:around )?(?<start>${HOUR})${AT_PHRASE_END}`,
+      `(?<!\\d ?(?:km?|miles?) |\\b(?:check|log|clock|hand|turn) )(?<fromNow>in) (?<minutes>5|[1-4][05])$`,
+      `(?<!\\b(?:for|by|until|from) )(?:starting |right )?(?<now>now)${AT_PHRASE_END}`,
     ]),
     ...createRules('date', [
       ...requireAdjacentField(`(?<!\\b(?:the|for|every) )(?=sun\\b|sat\\b)${WEEKDAY}`),

@@ -116,20 +116,22 @@ export const germanGrammar: Grammar = {
       `in (?<months>${COUNT}) monat(?:en)?`,
       `${ON}${WEEKDAY} (?<nextWeek>${NEXT} woche)`,
       `${ON}(?<nextWeek>${NEXT} woche)(?: (?:am )?${WEEKDAY})?`,
+      `${ON}(?:zum )?(?<monthEnd>monatsende|ende (?:des |dieses |diesen )?monats?)`,
       `${ON}(?<nextMonth>${NEXT} monat)`,
       `${ON}(?<afterToday>${NEXT}) ${WEEKDAY}`,
       `(?:${ON}diese[nmrs]?(?: woche(?: am)?)?|am) ${WEEKDAY}`,
       `(?<!\\b(?:jeden|letzten) )${ON}${WEEKDAY_NAME}`,
-      `${WEEKDAY_ABBREVIATION}(?= ${CLOCK}${RANGE_SEPARATOR}\\d| ${joinWords(Object.values(periods))}s?\\b)`,
+      `${WEEKDAY_ABBREVIATION}(?= ${CLOCK}(?:${RANGE_SEPARATOR}\\d|$)| ${joinWords(Object.values(periods))}s?\\b)`,
       `am ${DAY}\\.(?=$|,| um | \\d)`,
       `${ON}${NOT_AFTER_LABEL}(?<!\\b(?:um|ab|von|bis|gegen) )${PADDED_DOTTED_DATE}(?! ?uhr| ?-| bis)${NOT_BEFORE_UNIT}`,
     ]),
     ...createRules('weekdayLabel', requireAdjacentDate(`${ON}${WEEKDAY}`)),
     ...createRules('time', [
       ...durationSources.map((source) => `(?<!\\d ?km )(?<fromNow>in) ${source}`),
-      // "15h" is a time after a preposition or with minutes, and otherwise a length.
+      // "8h" is a time after a preposition or with minutes, and otherwise a length. From "13h" on, a time is likelier.
       `(?:${REQUIRED_AT}|(?=\\d\\d:))${START}(?:${RANGE_SEPARATOR}${END})? ?h`,
       `(?:von )?(?<start>[6-9]|[12]\\d)${RANGE_SEPARATOR}(?<end>[12]\\d) ?h`,
+      `(?<!\\b(?:fue?r|ca\\.?) |fasten |\\d ?- ?|bis )(?<start>1[3-9]|2[0-3]) ?h(?! lang| fasten| ?\\d+ ?m)`,
     ]),
     ...createRules(
       'duration',
@@ -153,6 +155,7 @@ export const germanGrammar: Grammar = {
       `${NOT_AFTER_LABEL}(?<start>${HOUR})(?= (?:morgens|abends|nachmittags|nachts))`,
     ]),
     ...createAmbiguousTimeRules('bis'),
+    ...createRules('time', ['(?<!\\bbis )(?:ab )?(?<now>jetzt(?: gleich| sofort)?|sofort)']),
     ...createRules('date', [
       ...requireAdjacentField(WEEKDAY_ABBREVIATION),
       `(?!so\\b)${WEEKDAY_ABBREVIATION}$`,

@@ -28,6 +28,7 @@ function isValidMatch(
         parseDate(fields.date ?? {}, context)?.day()
       );
     case 'time':
+      if (captures.now) return true;
       return (
         (captures.fromNow ? parseDuration(captures, grammar) : parseTime(captures, {}, grammar)) !== null
       );

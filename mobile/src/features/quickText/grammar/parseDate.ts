@@ -37,7 +37,7 @@ function getDaysSinceMonday(weekdayIndex: number): number {
 
 /**
  * Reads `day`, `month` and `year`; or `relativeDay`; or the offsets `days`, `weeks`, `months`, `nextWeek` and
- * `nextMonth`; or `weekday`, alone, with a week offset or with `afterToday`. Without any of them the date is
+ * `nextMonth`, with `monthEnd` for that month's last day; or `weekday`, alone, with a week offset or with `afterToday`. Without any of them the date is
  * today ("this evening"). Returns null if the date does not exist.
  */
 export function parseDate(captures: Captures, { grammar, now }: ParseContext): Dayjs | null {
@@ -50,6 +50,7 @@ export function parseDate(captures: Captures, { grammar, now }: ParseContext): D
   const weekOffset = captures.nextWeek ? 1 : parseOptionalNumber(captures.weeks, grammar);
   const monthOffset = captures.nextMonth ? 1 : parseOptionalNumber(captures.months, grammar);
   const date = today.add(weekOffset, 'week').add(monthOffset, 'month');
+  if (captures.monthEnd) return date.date(date.daysInMonth());
   if (!captures.weekday) return date;
 
   const weekdayIndex = findWordIndex(grammar.weekdays, captures.weekday);

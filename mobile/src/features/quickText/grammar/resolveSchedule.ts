@@ -59,7 +59,7 @@ export function resolveSchedule({ fields, maskedText }: FieldMatches, context: P
   const date = fields.date ? parseDate(fields.date, context) : null;
   const durationMin = fields.duration ? parseDuration(fields.duration, grammar) : null;
 
-  if (fields.time?.fromNow) {
+  if (fields.time?.fromNow || fields.time?.now) {
     const start = dayjs(now).add(parseDuration(fields.time, grammar) ?? 0, 'minute');
     return { durationMin, date: (date ?? start).format(DATE_FORMAT), time: start.format('HH:mm') };
   }

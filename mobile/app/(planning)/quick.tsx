@@ -1,0 +1,1 @@
+export { QuickTextScreen as default } from '@/features/quickText/QuickTextScreen';

@@ -1,0 +1,1 @@
+export { ReplanScreen as default } from '@/features/replan/ReplanScreen';
