@@ -23,8 +23,8 @@ export function CodeInput({ label, value, onChange, error, ref }: CodeInputProps
   const activeIndex = isFocused ? Math.min(value.length, CODE_LENGTH - 1) : null;
 
   function getBorderColor(index: number): string {
-    if (index === activeIndex && !error) return colors.primary;
-    return error ? colors.error : colors.border;
+    if (error) return colors.error;
+    return index === activeIndex ? colors.primary : colors.border;
   }
 
   return (
@@ -76,6 +76,6 @@ const styles = StyleSheet.create({
     borderWidth: 2,
   },
   caret: { position: 'absolute', width: 2, height: 24, borderRadius: 1 },
-  // iOS sends no touches to a view with an opacity of 0.01 or less, and Android's paste menu needs a cursor.
+  // iOS sends no touches to a view with an opacity of 0.01 or less.
   input: { ...StyleSheet.absoluteFill, opacity: 0.02, color: 'transparent', fontSize: 1 },
 });

@@ -6,6 +6,5 @@ const COMPLETE_CODE_PATTERN = /(?:^|\D)(\d{3})[\s-]?(\d{3})(?!\d)/;
 export function extractCode(text: string, previousCode: string): string {
   const insertedText = text.startsWith(previousCode) ? text.slice(previousCode.length) : text;
   const match = COMPLETE_CODE_PATTERN.exec(insertedText);
-  // Autofill replaces the text, which can start with the digits typed so far.
   return match ? `${match[1]}${match[2]}` : text.replace(/\D/g, '').slice(0, CODE_LENGTH);
 }

@@ -3,10 +3,10 @@ import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { Banner } from '@/components/feedback/Banner';
 import { TextField } from '@/components/form/TextField';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 
@@ -53,7 +53,11 @@ export function EmailStep({ initialEmail, onCodeSent, onVerified }: EmailStepPro
   return (
     <>
       {isExpired ? (
-        <Banner tone="error" icon="alert-circle" message={t('account.signIn.expired')} />
+        <StepHeading
+          illustration={<IconTile icon="lock-closed" color="error" size={64} />}
+          title={t('account.signIn.expiredTitle')}
+          description={t('account.signIn.expired')}
+        />
       ) : (
         <StepHeading
           illustration={<DevicesIllustration />}

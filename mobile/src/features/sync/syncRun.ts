@@ -1,9 +1,9 @@
+import { createAuthorization, readReply, type ApiResult } from '@/features/account/apiReplies';
 import type { Session } from '@/features/account/ownership';
 import { runWithTimeout } from '@/lib/api/client';
 import { deviceChanged } from '@/lib/storage/deviceSlice';
 import { SECOND_MS } from '@/lib/time/localDate';
 import type { AppThunk, RootState, ThunkDependencies } from '@/shell/store';
-import { createAuthorization, readReply, type ApiResult } from '@/features/account/apiReplies';
 
 const REQUEST_TIMEOUT_MS = 45 * SECOND_MS;
 
