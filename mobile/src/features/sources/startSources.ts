@@ -1,3 +1,70 @@
+import { selectLanguage } from '@/features/settings/profile';
+import { observeStore } from '@/lib/observeStore';
 import type { Runtime } from '@/shell/runtime';
+import type { AppThunk } from '@/shell/store';
 
-export function startSources(_runtime: Runtime): void {}
+import { refreshPhoneCalendars } from './phoneCalendars';
+import { refreshDueSources, refreshSources } from './refreshSources';
+import { openSourceCache } from './sourceCache';
+import { selectSources } from './sourceRecords';
+import { sourcesEvicted, sourcesUnreachable } from './sourcesSlice';
+
+/** Drops the cached data of sources that were removed, or that belong to another account's namespace. */
+function evictRemovedSources(): AppThunk {
+  return (dispatch, getState) => {
+    const sourceIds = new Set(selectSources(getState()).map(({ id }) => id));
+    const removedIds = Object.keys(getState().sources.statusById).filter((id) => !sourceIds.has(id));
+    if (removedIds.length > 0) dispatch(sourcesEvicted(removedIds));
+  };
+}
+
+function followConnection(isConnected: boolean): AppThunk {
+  return (dispatch, getState, { services }) => {
+    if (!isConnected) {
+      const remoteSources = selectSources(getState()).filter(
+        ({ type, isVisible }) => type !== 'device' && isVisible,
+      );
+      dispatch(sourcesUnreachable(remoteSources.map(({ id }) => id)));
+    } else if (services.system.isInForeground()) {
+      void dispatch(retryUnreachableSources());
+    }
+  };
+}
+
+function retryUnreachableSources(): AppThunk<Promise<unknown>> {
+  return refreshSources((_source, status) => status?.errorCode === 'unreachable');
+}
+
+/** Keeps the sources current while the app is in the foreground. */
+export function startSources(runtime: Runtime): void {
+  const { store, services } = runtime;
+  const { system, clock, network } = services;
+
+  function refreshIfDue(): void {
+    if (system.isInForeground()) void store.dispatch(refreshDueSources());
+  }
+
+  function followForeground(isInForeground: boolean): void {
+    if (!isInForeground) return;
+    void store.dispatch(refreshPhoneCalendars());
+    void store.dispatch(retryUnreachableSources());
+    refreshIfDue();
+  }
+
+  async function start(): Promise<void> {
+    await runtime.waitUntilReady();
+    await openSourceCache(runtime);
+    store.dispatch(evictRemovedSources());
+    observeStore(store, selectSources, () => {
+      store.dispatch(evictRemovedSources());
+      refreshIfDue();
+    });
+    observeStore(store, selectLanguage, refreshIfDue);
+    clock.subscribe(refreshIfDue);
+    network.subscribe((isConnected) => store.dispatch(followConnection(isConnected)));
+    system.subscribeToForeground(followForeground);
+    followForeground(system.isInForeground());
+  }
+
+  void start();
+}

@@ -1,0 +1,1 @@
+export { ImportedEventScreen as default } from '@/features/sources/screens/ImportedEventScreen';

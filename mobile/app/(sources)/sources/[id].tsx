@@ -1,0 +1,1 @@
+export { SourceDetailScreen as default } from '@/features/sources/screens/SourceDetailScreen';

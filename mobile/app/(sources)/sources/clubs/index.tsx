@@ -1,0 +1,1 @@
+export { LeaguesScreen as default } from '@/features/sources/screens/LeaguesScreen';

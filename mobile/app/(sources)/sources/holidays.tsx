@@ -1,0 +1,1 @@
+export { AddHolidaysScreen as default } from '@/features/sources/screens/AddHolidaysScreen';
