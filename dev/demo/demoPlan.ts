@@ -29,7 +29,7 @@ const DEMO_ITEMS: DemoItem[] = [
   { id: 'run', titles: ['Morgenlauf', 'Morning run', 'Sabah koşusu'], kind: 'run', startTime: '07:00', durationMin: 45, weekdayOffsets: [0, 2, 4], projectId: PROJECT_ID },
   { id: 'morning-office', titles: ['Büro', 'Office', 'Ofis'], kind: 'work', startTime: '09:00', durationMin: 180, weekdayOffsets: [0, 1, 2, 3, 4] },
   { id: 'office', titles: ['Büro', 'Office', 'Ofis'], kind: 'work', startTime: '13:00', durationMin: 240, weekdayOffsets: [0, 1, 2, 3, 4] },
-  { id: 'gym', titles: ['Push-Tag', 'Push day', 'İtiş günü'], kind: 'gym', startTime: '18:00', durationMin: 75, weekdayOffsets: [0, 3] },
+  { id: 'gym', titles: ['Push-Tag', 'Push day', 'İtiş günü'], kind: 'gym', startTime: '18:00', durationMin: 75, weekdayOffsets: [0, 3], templateId: 'demo-template' },
   { id: 'read', titles: ['Lesen', 'Read', 'Kitap'], kind: 'reading', startTime: '21:00', durationMin: 60, weekdayOffsets: [0, 1, 3, 5, 6] },
   { id: 'ride', titles: ['Radtour', 'Long ride', 'Bisiklet turu'], kind: 'cycle', startTime: '10:00', durationMin: 90, weekdayOffsets: [5] },
   { id: 'report', titles: ['Bericht', 'Report', 'Rapor'], kind: 'focus', startTime: '14:00', durationMin: 75, weekdayOffsets: [0] },

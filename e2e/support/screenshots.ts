@@ -6,6 +6,7 @@ import { en, type Translations } from '@/locales/en';
 import { tr } from '@/locales/tr';
 
 import { openApp, type OpenOptions } from './app';
+import { enlargeText } from './enlargeText';
 
 const TRANSLATIONS = { de, en, tr };
 const TRANSITION_MS = 500;
@@ -15,6 +16,7 @@ const VARIANTS = [
   { name: 'dark', language: 'en', theme: 'dark', width: 390, height: 844 },
   { name: 'de-320', language: 'de', theme: 'light', width: 320, height: 640 },
   { name: 'tr-430', language: 'tr', theme: 'dark', width: 430, height: 932 },
+  { name: 'large-text', language: 'de', theme: 'light', width: 390, height: 844 },
 ] as const;
 
 interface ScreenOptions extends OpenOptions {
@@ -35,6 +37,7 @@ export function defineScreen(name: string, { prepare, height, ...options }: Scre
       await openApp(page, { data: 'demo', now: '2027-01-11T14:40', language, theme, ...options });
       await prepare?.(page, TRANSLATIONS[language]);
       await page.waitForTimeout(TRANSITION_MS);
+      if (variantName === 'large-text') await enlargeText(page, 2);
       await page.screenshot({ path: `screenshots/${name}-${variantName}.png` });
       if (variantName !== 'light' && variantName !== 'dark') return;
 

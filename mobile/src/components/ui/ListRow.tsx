@@ -37,21 +37,23 @@ export function ListRow({
   const content = (
     <>
       {leading ?? (icon && <Icon name={icon} color={titleColor ?? 'textSecondary'} />)}
-      <View style={value === undefined ? styles.texts : styles.textsBesideValue}>
-        <Text variant="bodyStrong" color={titleColor} numberOfLines={3}>
-          {title}
-        </Text>
-        {description ? (
-          <Text variant="caption" color="textSecondary">
-            {description}
+      <View style={styles.texts}>
+        <View style={styles.labels}>
+          <Text variant="bodyStrong" color={titleColor} numberOfLines={3}>
+            {title}
           </Text>
-        ) : null}
+          {description ? (
+            <Text variant="caption" color="textSecondary">
+              {description}
+            </Text>
+          ) : null}
+        </View>
+        {value !== undefined && (
+          <Text variant="caption" color="textSecondary" numberOfLines={2} style={styles.value}>
+            {value}
+          </Text>
+        )}
       </View>
-      {value !== undefined && (
-        <Text variant="caption" color="textSecondary" numberOfLines={2} style={styles.value}>
-          {value}
-        </Text>
-      )}
       {onPress && trailing === undefined && <Icon name="chevron-forward" size={16} color="textSecondary" />}
     </>
   );
@@ -80,7 +82,8 @@ const styles = StyleSheet.create({
     minHeight: 50,
     paddingVertical: 10,
   },
-  texts: { flex: 1 },
-  textsBesideValue: { flexGrow: 1, flexShrink: 1 },
-  value: { maxWidth: '50%', textAlign: 'right' },
+  // The value wraps under the title when the two do not fit side by side.
+  texts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  labels: { flexGrow: 1, maxWidth: '100%' },
+  value: { maxWidth: '100%' },
 });

@@ -19,7 +19,7 @@ interface TabHeaderProps {
 export function TabHeader({ caption, title, onTitlePress, children }: TabHeaderProps) {
   const texts = (
     <>
-      <Text variant="caption" color="textSecondary">
+      <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3}>
         {caption}
       </Text>
       <View style={styles.titleRow}>
