@@ -5,10 +5,9 @@ import type { StoredRecord } from '@/lib/records/types';
 import { toIsoInstant } from '@/lib/time/localDate';
 
 import { getRecordKey, selectOutbox } from './pendingRecords';
-import { mergeServerRecords } from './pullRecords';
 import { sendSyncRequest, type SyncRun } from './syncRun';
 import { recordsRejected, syncStateChanged, type Rejection } from './syncSlice';
-import { parseWireRecords, toWireRecord, type WireRecord } from './wireRecords';
+import { mergeWireRecords, toWireRecord, type WireRecord } from './wireRecords';
 
 const MAX_BATCH_SIZE = 500;
 /** In JSON characters. Far below the server's 5 MiB, so that a slow uplink meets the timeout. */
@@ -66,7 +65,7 @@ function applyPushReply(
 
   run.dispatch(recordsRejected(rejectionByKey));
   run.dispatch(recordsReplaced([...confirmed, ...restamped]));
-  mergeServerRecords(run, parseWireRecords(reply.superseded));
+  run.dispatch(mergeWireRecords(reply.superseded));
   return restamped.length;
 }
 

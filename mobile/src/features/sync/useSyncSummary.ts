@@ -15,7 +15,7 @@ export type SyncStatus = 'offline' | 'restoring' | 'syncing' | 'incomplete' | 's
 const APPEARANCE_BY_STATUS: Record<SyncStatus, { icon: IconName; color: ColorName }> = {
   offline: { icon: 'cloud-offline', color: 'textSecondary' },
   restoring: { icon: 'cloud-download', color: 'primary' },
-  syncing: { icon: 'cloud-upload', color: 'primary' },
+  syncing: { icon: 'sync', color: 'primary' },
   incomplete: { icon: 'alert-circle', color: 'error' },
   synced: { icon: 'cloud-done', color: 'success' },
 };
@@ -24,8 +24,8 @@ function selectSyncStatus(state: RootState): SyncStatus {
   const { checkpoint, hasFailed, progress } = state.sync;
   const { queued, rejected } = selectOutbox(state);
   if (hasFailed) return 'offline';
-  if (!checkpoint || queued.length > 0) return 'syncing';
-  if (checkpoint.lastSyncedAtMs === null || progress?.direction === 'pull') return 'restoring';
+  if (progress?.direction === 'pull') return 'restoring';
+  if (progress || queued.length > 0 || !checkpoint?.lastSyncedAtMs) return 'syncing';
   return rejected.length > 0 ? 'incomplete' : 'synced';
 }
 
