@@ -23,16 +23,11 @@ async function prefillDoneIndex(store: AppStore): Promise<void> {
 
 function recordUnlocks({ store, services }: Runtime, previous: Records, next: Records): void {
   const missingCodes = BADGE_CODES.filter((code) => !getData(next, 'badge', code));
-  const changedIdCount = missingCodes.length > 0 ? listLocallyChangedIds(previous, next).length : 0;
-  if (changedIdCount === 0) return;
+  const changedIds = missingCodes.length > 0 ? listLocallyChangedIds(previous, next) : [];
+  if (changedIds.length === 0) return;
 
   const nowMs = services.clock.getNow();
-  const { unrecordedCodes, celebratedCodes } = findUnlocks(
-    previous,
-    next,
-    changedIdCount,
-    getLocalDate(nowMs),
-  );
+  const { unrecordedCodes, celebratedCodes } = findUnlocks(previous, next, changedIds, getLocalDate(nowMs));
   const changes = missingCodes
     .filter((code) => unrecordedCodes.includes(code))
     .map((code): RecordChange => ({

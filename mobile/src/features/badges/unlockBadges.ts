@@ -1,3 +1,4 @@
+import { getOccurrence } from '@/features/items/occurrence';
 import { ENTRY_COLLECTIONS } from '@/features/stats/doneIndex';
 import { listChangedIds } from '@/lib/records/listChangedIds';
 import { getData, getStoredRecord } from '@/lib/records/queries';
@@ -31,17 +32,17 @@ function listUnrecordedCodes(records: Records, today: LocalDate): BadgeCode[] {
     .map(({ code }) => code);
 }
 
-/** A write that changes several done occurrences at once, such as a restore, is not celebrated. */
+/** Only a write to one existing item or project is celebrated. A restore adds records or changes many at once. */
 export function findUnlocks(
   previous: Records,
   next: Records,
-  changedIdCount: number,
+  changedIds: string[],
   today: LocalDate,
 ): Unlocks {
   const previousCodes = listUnrecordedCodes(previous, today);
   const newCodes = listUnrecordedCodes(next, today).filter((code) => !previousCodes.includes(code));
-  return {
-    unrecordedCodes: [...previousCodes, ...newCodes],
-    celebratedCodes: changedIdCount === 1 ? newCodes : [],
-  };
+  const isSingleEdit =
+    changedIds.length === 1 &&
+    changedIds.every((id) => getOccurrence(previous, id) ?? getData(previous, 'project', id));
+  return { unrecordedCodes: [...previousCodes, ...newCodes], celebratedCodes: isSingleEdit ? newCodes : [] };
 }

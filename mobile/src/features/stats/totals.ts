@@ -5,8 +5,10 @@ import { getDaySpan, getOverlapMs, type TimeSpan } from '@/lib/time/timeSpan';
 
 import { addTotals, createTotals, type DoneEntry, type Totals } from './doneEntry';
 import { getDoneIndex, type DoneIndex } from './doneIndex';
-import type { DateRange } from './periods';
+import { listBuckets, type DateRange, type Period } from './periods';
 import type { ShardSummary } from './shardSummary';
+
+export type BucketTotals = DateRange & Totals;
 
 type Bounds = DateRange & TimeSpan;
 
@@ -64,6 +66,15 @@ export function sumTotals(records: Records, kind: ActivityKind, range: DateRange
     if (occurrence.kind === kind) sum.trackedMs += getElapsedMs(intervals, nowMs, bounds);
   }
   return sum;
+}
+
+export function listBucketTotals(
+  records: Records,
+  kind: ActivityKind,
+  period: Period,
+  nowMs: number,
+): BucketTotals[] {
+  return listBuckets(period).map((bucket) => ({ ...bucket, ...sumTotals(records, kind, bucket, nowMs) }));
 }
 
 export function sumAllTimeTotals(index: DoneIndex, kind: ActivityKind): Totals {

@@ -27,6 +27,8 @@ export interface Difference {
 }
 
 export interface DayReview {
+  plannedMs: number;
+  actualMs: number;
   plannedArcs: ReviewArc[];
   actualArcs: ReviewArc[];
   /** Largest first. */
@@ -66,6 +68,15 @@ export function reviewDay(records: Records, date: LocalDate, nowMs: number): Day
     splitAtMidnight(span, date, date).map(({ startMinute, endMinute }) => ({ kind, startMinute, endMinute }));
 
   return {
+    plannedMs: compared.reduce(
+      (sumMs, { plannedSpan }) => sumMs + (plannedSpan ? getOverlapMs(plannedSpan, daySpan) : 0),
+      0,
+    ),
+    actualMs: getElapsedMs(
+      compared.flatMap(({ intervals }) => intervals),
+      nowMs,
+      daySpan,
+    ),
     plannedArcs: compared.flatMap(({ occurrence, plannedSpan }) =>
       plannedSpan ? listArcs(occurrence, plannedSpan) : [],
     ),

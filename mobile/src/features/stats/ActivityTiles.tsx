@@ -1,0 +1,62 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { KindTile } from '@/components/ui/IconTile';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { SPACING } from '@/constants/theme';
+import { useFormatter } from '@/contexts/FormatterContext';
+import { useNow } from '@/hooks/useNow';
+import { useRecords } from '@/hooks/useStore';
+import type { ActivityKind } from '@/lib/records/types';
+
+import { describeTotals } from './labels';
+import type { DateRange } from './periods';
+import { sumTotals } from './totals';
+
+const TILE_KINDS: ActivityKind[] = ['run', 'gym', 'reading', 'work', 'cycle', 'focus', 'general'];
+const MIN_TILE_WIDTH = 130;
+/** Below this window width, the icon goes above the text. */
+const MIN_WIDTH_FOR_ROW = 375;
+
+export function ActivityTiles({ range }: { range: DateRange }) {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { width, fontScale } = useWindowDimensions();
+  const records = useRecords();
+  const nowMs = useNow();
+  return (
+    <View style={styles.grid}>
+      {TILE_KINDS.map((kind) => (
+        <Touchable
+          key={kind}
+          testID={`activity-${kind}`}
+          onPress={() => router.push(`/activity/${kind}`)}
+          style={[styles.tile, { minWidth: MIN_TILE_WIDTH * Math.min(2, fontScale) }]}
+        >
+          <Card style={[styles.card, width >= MIN_WIDTH_FOR_ROW && styles.row]}>
+            <KindTile kind={kind} />
+            <View style={styles.texts}>
+              <Text variant="bodyStrong">
+                {describeTotals(kind, sumTotals(records, kind, range, nowMs), formatter)}
+              </Text>
+              <Text variant="caption" color="textSecondary">
+                {t(`common.kinds.${kind}`)}
+              </Text>
+            </View>
+          </Card>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.gap },
+  tile: { flexGrow: 1, flexBasis: '40%' },
+  card: { flexGrow: 1, padding: SPACING.gap, gap: 10 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  texts: { flexShrink: 1 },
+});

@@ -1,0 +1,79 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card, Divider } from '@/components/ui/Card';
+import { MetricRow } from '@/components/ui/MetricRow';
+import { useFormatter } from '@/contexts/FormatterContext';
+import { useTheme } from '@/contexts/ThemeContext';
+import { useToday } from '@/hooks/useNow';
+import type { ActivityKind } from '@/lib/records/types';
+
+import { addTotals, createTotals } from '../doneEntry';
+import { describeTotals, formatTotalTime, getMeasureValue, MEASURE_BY_KIND } from '../labels';
+import type { DateRange } from '../periods';
+import { PeriodStepper } from '../PeriodStepper';
+import type { BucketTotals } from '../totals';
+import { TotalsChart } from '../TotalsChart';
+import { describePeriod, getBucketLabels } from './periodLabels';
+import type { PeriodSelection } from './usePeriod';
+
+interface TrendCardProps {
+  kind: ActivityKind;
+  selection: PeriodSelection;
+  buckets: BucketTotals[];
+}
+
+/** The period's totals and chart. Tapping a bar narrows the figures to it. */
+export function TrendCard({ kind, selection, buckets }: TrendCardProps) {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { colors } = useTheme();
+  const today = useToday();
+  const [selectedRange, setSelectedRange] = useState<DateRange>();
+  const { period, canStepBack, canStepForward, stepPeriod } = selection;
+  const measure = MEASURE_BY_KIND[kind];
+  const periodName = describePeriod(period, today, formatter);
+  const selectedBucket = buckets.find(
+    ({ fromDate, toDate }) => fromDate === selectedRange?.fromDate && toDate === selectedRange.toDate,
+  );
+  const totals = selectedBucket ?? buckets.reduce(addTotals, createTotals());
+
+  function toggleBucket(index: number | null) {
+    const bucket = index === null ? undefined : buckets[index];
+    setSelectedRange(bucket === selectedBucket ? undefined : bucket);
+  }
+
+  return (
+    <Card testID="trend-card">
+      <PeriodStepper
+        caption={
+          selectedBucket ? getBucketLabels(period.unit, selectedBucket.fromDate, formatter).name : periodName
+        }
+        title={describeTotals(kind, totals, formatter)}
+        titleVariant="display"
+        canStepBack={canStepBack}
+        canStepForward={canStepForward}
+        onStep={stepPeriod}
+      />
+      <TotalsChart
+        title={periodName}
+        measure={measure}
+        color={colors[kind]}
+        points={buckets.map((bucket) => {
+          const { name, axisLabel } = getBucketLabels(period.unit, bucket.fromDate, formatter);
+          const description = `${name}: ${describeTotals(kind, bucket, formatter)}`;
+          return { axisLabel, description, value: getMeasureValue(measure, bucket) };
+        })}
+        selectedIndex={selectedBucket && buckets.indexOf(selectedBucket)}
+        onSelect={toggleBucket}
+      />
+      <Divider />
+      <MetricRow
+        metrics={[
+          { label: t('stats.activity.done'), value: formatter.formatNumber(totals.doneCount) },
+          { label: t('stats.activity.time'), value: formatTotalTime(totals.trackedMs, formatter) },
+        ]}
+      />
+    </Card>
+  );
+}
