@@ -1,0 +1,142 @@
+import { expect, test, type Page } from '@playwright/test';
+
+import {
+  addItem,
+  advanceClock,
+  findText,
+  openApp,
+  openItem,
+  pickDateTime,
+  pressButton,
+  restartApp,
+} from './support/app';
+
+function openTab(page: Page, name: 'index' | 'stats'): Promise<void> {
+  return page.getByTestId(`tab-${name}`).click();
+}
+
+function checkOff(page: Page, title: string): Promise<void> {
+  return page.getByTestId('agenda').getByRole('checkbox', { name: title }).click();
+}
+
+async function fillProjectForm(page: Page, name: string, endDate: string, target: string): Promise<void> {
+  await page.getByRole('textbox', { name: 'Name' }).fill(name);
+  await pickDateTime(page, 'End date', endDate);
+  await page.getByRole('textbox', { name: /^Target/ }).fill(target);
+  await pressButton(page, 'Save');
+}
+
+test('stats: a fresh install shows the empty state', async ({ page }) => {
+  await openApp(page, { path: '/stats' });
+
+  await expect(findText(page, 'No activities yet')).toBeVisible();
+});
+
+test('stats: counts what is done today and compares planned with actual time', async ({ page }) => {
+  await openApp(page);
+  await addItem(page, { title: 'Office', time: '09:00', length: 60, kind: 'Work' });
+  await addItem(page, { title: 'Call', time: '15:00', length: 30 });
+  await addItem(page, { title: 'Invoice', isTodo: true });
+  await checkOff(page, 'Invoice');
+  await openItem(page, 'Office');
+  await pressButton(page, 'Start now');
+  await advanceClock(page, 20);
+  await pressButton(page, /^(Done|Check out)$/);
+  await restartApp(page);
+
+  await openTab(page, 'stats');
+
+  await expect(findText(page, '2 of 3 done today')).toBeVisible();
+  await expect(findText(page, '1-day streak')).toBeVisible();
+  await expect(
+    page.getByRole('img', { name: /January.*: planned 1 h 30 min, actual 20 min$/ }),
+  ).toBeVisible();
+  await expect(page.getByTestId('activity-work')).toContainText('20 min');
+  await pressButton(page, 'Day review');
+  await expect(page.getByTestId('differences')).toContainText('Office40 min shorter than planned');
+});
+
+test('stats: a project counts its done items, and they stay when it is deleted', async ({ page }) => {
+  await openApp(page, { path: '/stats' });
+  await pressButton(page, /^New project/);
+  await fillProjectForm(page, 'Thesis', '2027-01-20', '4');
+  await pressButton(page, /^Thesis/);
+  await pressButton(page, 'Add an item');
+  await page.getByRole('textbox', { name: 'Title' }).fill('Outline');
+  await pressButton(page, 'Save');
+  await pressButton(page, /^Outline/);
+  await pressButton(page, 'Done');
+  await restartApp(page);
+  await advanceClock(page, 5 * 24 * 60);
+
+  await openTab(page, 'stats');
+  await pressButton(page, /^Thesis/);
+
+  await expect(page.getByTestId('project-progress')).toHaveText(
+    '1 of 41 behind plan · 5 days leftProgress25%Time elapsed50%',
+  );
+  await pressButton(page, 'Edit project');
+  await fillProjectForm(page, 'Thesis', '2027-01-20', '1');
+  await expect(page.getByTestId('project-progress')).toContainText('Target reached');
+  await pressButton(page, 'Delete project');
+  await pressButton(page, 'Delete');
+  await expect(page.getByTestId('project-list')).not.toContainText('Thesis');
+  await page.getByTestId('activity-general').click();
+  await expect(page.getByTestId('history-row')).toContainText('Outline');
+});
+
+test('stats: an end before the start and a target of zero get inline messages', async ({ page }) => {
+  await openApp(page, { path: '/project/new' });
+
+  await fillProjectForm(page, 'Thesis', '2027-01-10', '0');
+
+  await expect(findText(page, 'The end can’t be before the start.')).toBeVisible();
+  await expect(findText(page, 'Enter a whole number from 1 to 100000.')).toBeVisible();
+});
+
+test('stats: the first done item unlocks a badge, which is celebrated once', async ({ page }) => {
+  await openApp(page);
+  await addItem(page, { title: 'Invoice', isTodo: true });
+  const celebration = page.getByTestId('badge-celebration');
+
+  await checkOff(page, 'Invoice');
+
+  await expect(celebration).toContainText('First step');
+  await restartApp(page);
+  await checkOff(page, 'Invoice');
+  await checkOff(page, 'Invoice');
+  await openTab(page, 'stats');
+  expect(await celebration.count()).toBe(0);
+  await page.getByTestId('badges-card').click();
+  await expect(page.getByTestId('unlocked-badges')).toContainText('First step');
+  await expect(page.getByTestId('locked-badges')).toContainText('Full week1 of 7');
+});
+
+test('stats: a history row opens the session summary', async ({ page }) => {
+  await openApp(page, { path: '/activity/run', data: 'demo', now: '2027-01-11T14:40' });
+
+  await page.getByTestId('history-row').first().click();
+
+  await expect(page).toHaveURL(/\/session\/demo-run_2027-01-11$/);
+});
+
+test('stats: the work page exports the timesheet of the selected period', async ({ page }) => {
+  await openApp(page, { path: '/activity/work', data: 'demo', now: '2027-01-11T14:40' });
+  await page.getByRole('radio', { name: 'Week' }).click();
+  await pressButton(page, 'Earlier');
+
+  await pressButton(page, 'Export as CSV');
+
+  await expect
+    .poll(() => page.evaluate(() => window.kadran.services.files.sharedFiles.map(({ fileName }) => fileName)))
+    .toEqual(['kadran-timesheet-2027-01-04-2027-01-08.csv']);
+});
+
+test('stats: five years of history render only a window of rows', async ({ page }) => {
+  await openApp(page, { path: '/activity/work', data: 'years' });
+
+  await page.getByRole('radio', { name: 'All' }).click();
+
+  await expect(page.getByTestId('trend-card')).toContainText('1,826Done');
+  expect(await page.getByTestId('history-row').count()).toBeLessThan(300);
+});
