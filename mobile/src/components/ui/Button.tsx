@@ -61,6 +61,7 @@ export function Button(props: ButtonProps) {
         variant={size === 'large' ? 'headline' : 'bodyStrong'}
         color={content}
         isCentered
+        maxFontSizeMultiplier={1.4}
         style={styles.label}
       >
         {label}
