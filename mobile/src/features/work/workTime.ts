@@ -2,7 +2,7 @@ import { getPlanByDate } from '@/features/items/dayPlan';
 import { getPlannedSpan, type Occurrence } from '@/features/items/occurrence';
 import { getElapsedMs, getTrackedIntervals } from '@/features/timers/timerState';
 import type { Records } from '@/lib/records/types';
-import { HOUR_MS, type LocalDate } from '@/lib/time/localDate';
+import { getLocalDate, getWeekStart, HOUR_MS, type LocalDate } from '@/lib/time/localDate';
 import { getDaySpan } from '@/lib/time/timeSpan';
 
 /** A check-in this long before a planned work item starts that item. */
@@ -40,4 +40,22 @@ export function findDueOccurrence(occurrences: Occurrence[], nowMs: number): Occ
     const span = occurrence.status === 'planned' ? getPlannedSpan(occurrence) : null;
     return span !== null && nowMs >= span.startMs - EARLY_CHECK_IN_MS && nowMs < span.endMs;
   });
+}
+
+export interface WorkWeek {
+  /** This week's occurrences up to today. */
+  occurrences: Occurrence[];
+  todayMs: number;
+  weekMs: number;
+}
+
+export function getWorkWeek(records: Records, firstWeekday: number, nowMs: number): WorkWeek {
+  const today = getLocalDate(nowMs);
+  const weekStart = getWeekStart(today, firstWeekday);
+  const occurrences = listWorkOccurrences(records, weekStart, today, nowMs);
+  return {
+    occurrences,
+    todayMs: sumTrackedMs(records, occurrences, today, today, nowMs),
+    weekMs: sumTrackedMs(records, occurrences, weekStart, today, nowMs),
+  };
 }

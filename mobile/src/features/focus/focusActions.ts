@@ -1,0 +1,38 @@
+import type { Occurrence } from '@/features/items/occurrence';
+import { getElapsedMs, getTrackedIntervals } from '@/features/timers/timerState';
+import { commitChanges } from '@/lib/records/commitChanges';
+import type { AppThunk } from '@/shell/store';
+
+import {
+  applySettings,
+  getFocusRun,
+  putFocusRun,
+  skipPhase,
+  type FocusRun,
+  type FocusSettings,
+} from './focusSchedule';
+
+function updateFocusRun(
+  occurrence: Occurrence,
+  changeRun: (run: FocusRun, elapsedMs: number) => FocusRun,
+): AppThunk {
+  return (dispatch, getState, { services }) => {
+    const { records } = getState();
+    const elapsedMs = getElapsedMs(getTrackedIntervals(records, occurrence), services.clock.getNow());
+    const run = changeRun(getFocusRun(records, occurrence), elapsedMs);
+    dispatch(commitChanges([putFocusRun(occurrence, run, elapsedMs)]));
+  };
+}
+
+export function skipCurrentPhase(occurrence: Occurrence): AppThunk {
+  return updateFocusRun(occurrence, skipPhase);
+}
+
+/** For a done occurrence this is a correction: all its time is divided again by the new lengths. */
+export function changeFocusSettings(occurrence: Occurrence, settings: FocusSettings): AppThunk {
+  return updateFocusRun(occurrence, (run, elapsedMs) =>
+    occurrence.status === 'done'
+      ? { ...run, ...settings, pastPhases: [] }
+      : applySettings(run, settings, elapsedMs),
+  );
+}

@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/ui/Card';
+import { HeroMetric } from '@/components/ui/HeroMetric';
+import { MetricRow } from '@/components/ui/MetricRow';
+import { useFormatter } from '@/contexts/FormatterContext';
+import type { OccurrenceScreenProps } from '@/features/items/OccurrenceRoute';
+import { useSessionTime } from '@/features/timers/useSessionTime';
+import { formatStopwatch } from '@/lib/i18n/formatter';
+import { SECOND_MS } from '@/lib/time/localDate';
+
+import { calculatePace, formatPace } from './formatPace';
+import { formatKilometers, formatSpeed } from './trackLabels';
+
+interface TrackMetricsCardProps extends OccurrenceScreenProps {
+  distanceM: number;
+  /** Null if there is no route. */
+  elevationGainM: number | null;
+  /** The speed of the last seconds; null if it is unknown. Leave undefined outside a live recording. */
+  currentSpeedMps?: number | null;
+}
+
+export function TrackMetricsCard({
+  occurrence,
+  distanceM,
+  elevationGainM,
+  currentSpeedMps,
+}: TrackMetricsCardProps) {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { elapsedMs } = useSessionTime(occurrence);
+  const isCycling = occurrence.kind === 'cycle';
+  const pace = calculatePace(elapsedMs / SECOND_MS, distanceM);
+  const currentPace = calculatePace(1, currentSpeedMps ?? 0);
+
+  const time = {
+    label: t('tracking.time'),
+    value: elapsedMs > 0 || occurrence.status !== 'done' ? formatStopwatch(elapsedMs) : '–',
+  };
+  const averagePace = { label: t('tracking.pace'), value: formatPace(pace) };
+  const averageSpeed = { label: t('tracking.speed'), value: formatSpeed(pace, formatter) };
+  const current = isCycling
+    ? { label: t('tracking.currentSpeed'), value: formatSpeed(currentPace, formatter) }
+    : { label: t('tracking.currentPace'), value: formatPace(currentPace) };
+  const climb = {
+    label: t('tracking.climb'),
+    value:
+      elevationGainM === null
+        ? '–'
+        : t('tracking.meters', { meters: formatter.formatNumber(elevationGainM) }),
+  };
+  const metrics = [
+    time,
+    averagePace,
+    ...(isCycling ? [averageSpeed] : []),
+    ...(currentSpeedMps === undefined ? [] : [current]),
+    climb,
+  ];
+
+  return (
+    <Card testID="track-metrics">
+      <HeroMetric testID="distance" value={formatKilometers(distanceM, formatter)} unit={t('tracking.km')} />
+      <MetricRow metrics={metrics} />
+    </Card>
+  );
+}

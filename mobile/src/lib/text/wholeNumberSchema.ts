@@ -1,0 +1,14 @@
+import { z } from 'zod';
+
+import { parseDecimal } from './parseDecimal';
+
+type Range = Record<'minimum' | 'maximum', number>;
+
+/** Reads a text field as a whole number within the range. `getMessage` is called in the current language. */
+export function createWholeNumberSchema({ minimum, maximum }: Range, getMessage: (range: Range) => string) {
+  const error = () => getMessage({ minimum, maximum });
+  return z
+    .string()
+    .transform(parseDecimal)
+    .pipe(z.int({ error }).min(minimum, { error }).max(maximum, { error }));
+}

@@ -1,5 +1,0 @@
-export type MapProvider = object;
-
-export function createDeviceMapProvider(): MapProvider {
-  return {};
-}
