@@ -51,7 +51,7 @@ export class TrackRecorder {
   }
 
   /** Returns the chunks that changed since the last call. */
-  takeChunkChanges(): RecordChange[] {
+  takeChunkChanges(): RecordChange<'trackChunk'>[] {
     const changes = [...this.unsavedChunks].map(({ id, data }) => ({
       collection: 'trackChunk' as const,
       id,
