@@ -38,14 +38,14 @@ def test_league_describes_its_feed(harness, feed_format, is_live):
 def test_example_settings_file_is_valid():
     feeds = SourceSettings(_env_file=EXAMPLE_SETTINGS_PATH).football_feeds
 
-    assert sorted(feeds) == ["de1", "en1", "en2", "es1", "fr1", "it1", "nl1", "pt1"]
+    assert sorted(feeds) == ["ch1", "de1", "en1", "en2", "es1", "fr1", "it1", "nl1", "pt1", "tr1"]
 
 
 @pytest.mark.parametrize(
     ("league_id", "feed_format", "url", "expected_message"),
     [
         ("XX1", "openligadb", "https://feed.test/", "unknown league ids"),
-        ("DE1", "csv", "https://feed.test/", "'openligadb' or 'football_json'"),
+        ("DE1", "csv", "https://feed.test/", "'openligadb', 'football_json' or 'football_txt'"),
         ("DE1", "openligadb", "feed.test/bl1", "valid URL"),
         ("DE1", "openligadb", "https://feed.test/{saison}", "only the placeholders"),
     ],

@@ -7,7 +7,7 @@ from pydantic_settings import BaseSettings, SettingsConfigDict
 
 from kadran.sources.football.catalog import get_leagues
 
-FeedFormat = Literal["openligadb", "football_json"]
+FeedFormat = Literal["openligadb", "football_json", "football_txt"]
 
 
 def expand_url(url_template: str, season_year: int) -> str:

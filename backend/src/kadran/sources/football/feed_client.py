@@ -10,6 +10,7 @@ from pydantic import ValidationError
 
 from kadran.sources.football.fixtures import Fixture, clear_placeholder_kickoffs
 from kadran.sources.football.football_json import parse_football_json
+from kadran.sources.football.football_txt import parse_football_txt
 from kadran.sources.football.openligadb import parse_openligadb
 from kadran.sources.settings import FeedFormat
 
@@ -17,7 +18,11 @@ DOWNLOAD_TIMEOUT_SEC = 20
 MAX_BODY_BYTES = 10_000_000
 MAX_RETRY_AFTER_SEC = 24 * 3600
 
-PARSERS = {"openligadb": parse_openligadb, "football_json": parse_football_json}
+PARSERS = {
+    "openligadb": parse_openligadb,
+    "football_json": parse_football_json,
+    "football_txt": parse_football_txt,
+}
 
 
 class FeedError(Exception):
