@@ -42,7 +42,10 @@ export function abbreviateSetPosition({ isWarmup, side }: SetEntry, setNumber: n
   return side === 'both' ? position : i18n.t(`gym.set.withSideShort.${side}`, { position });
 }
 
-export function formatRecordValue({ metric, value }: PersonalRecord, formatter: NumberFormatter): string {
+export function formatRecordValue(
+  { metric, value }: PersonalRecord<unknown>,
+  formatter: NumberFormatter,
+): string {
   if (metric === 'duration') return formatSeconds(value);
   if (metric === 'reps') return i18n.t('gym.repCount', { count: value });
   return formatWeight(value, formatter, metric === 'oneRepMax' ? 1 : 2);

@@ -1,5 +1,5 @@
-import type { RecordData } from '@/lib/records/types';
 import { definitions } from '@/lib/records/schemas';
+import type { RecordData } from '@/lib/records/types';
 
 import type { WorkoutSet } from './workoutMetrics';
 
@@ -34,6 +34,10 @@ export function hasValues({ reps, durationSec }: SetValues): boolean {
 
 export function isCompleted(set: SetEntry): boolean {
   return set.completedAt !== null;
+}
+
+export function isTimedEntry({ sets }: ExerciseEntry): boolean {
+  return sets.some(({ durationSec }) => durationSec !== null);
 }
 
 export function listSets(workout: Workout): SetEntry[] {

@@ -150,3 +150,9 @@ export function removeFromSuperset(workout: Workout, entry: ExerciseEntry): Work
     return group[0] === entry ? [[entry], otherEntries] : [otherEntries, [entry]];
   });
 }
+
+export function appendEntries(workout: Workout, entries: ExerciseEntry[], isSuperset: boolean): Workout {
+  const [firstEntry] = entries;
+  if (!isSuperset || !firstEntry) return [...workout, ...entries.map((entry) => [entry])];
+  return setRestTime([...workout, entries], firstEntry, firstEntry.restSec);
+}

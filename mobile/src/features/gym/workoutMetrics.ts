@@ -4,7 +4,7 @@ import { HOUR_MS } from '@/lib/time/localDate';
 
 import type { Muscle } from './catalog/exerciseCatalog';
 import { DEFAULT_MET } from './catalog/metCategories';
-import { getExercise } from './exercises';
+import { getExercise, type Exercise } from './exercises';
 
 export type WorkoutSet = RecordData<'workoutSet'>;
 export type MeasuredSet = Omit<WorkoutSet, 'sessionId'>;
@@ -67,16 +67,24 @@ export function findBestSet(sets: readonly WorkoutSet[]): WorkoutSet | undefined
   )[0];
 }
 
-/** Working sets per muscle, highest first. A secondary muscle counts half, and so does a one-sided set. */
+/** What one set of `exercise` counts for each muscle: 1 for a primary and 0.5 for a secondary one. */
+export function weighMuscles({ primaryMuscles, secondaryMuscles }: Exercise): SetCountByMuscle {
+  return new Map([
+    ...primaryMuscles.map((muscle): [Muscle, number] => [muscle, 1]),
+    ...secondaryMuscles.map((muscle): [Muscle, number] => [muscle, 0.5]),
+  ]);
+}
+
+/** Working sets per muscle, highest first. A one-sided set counts half. */
 export function countSetsByMuscle(records: Records, sets: readonly WorkoutSet[]): SetCountByMuscle {
   const setCountByMuscle = new Map<Muscle, number>();
-  const addCount = (muscle: Muscle, count: number) =>
-    setCountByMuscle.set(muscle, (setCountByMuscle.get(muscle) ?? 0) + count);
   for (const { exerciseId, side } of listWorkingSets(sets)) {
-    const { primaryMuscles, secondaryMuscles } = getExercise(records, exerciseId);
-    const count = side === 'both' ? 1 : 0.5;
-    primaryMuscles.forEach((muscle) => addCount(muscle, count));
-    secondaryMuscles.forEach((muscle) => addCount(muscle, count / 2));
+    weighMuscles(getExercise(records, exerciseId)).forEach((weight, muscle) =>
+      setCountByMuscle.set(
+        muscle,
+        (setCountByMuscle.get(muscle) ?? 0) + (side === 'both' ? weight : weight / 2),
+      ),
+    );
   }
   return new Map([...setCountByMuscle].sort((first, second) => second[1] - first[1]));
 }

@@ -59,7 +59,3 @@ export function searchExercises(index: SearchEntry[], query: string, muscle: Mus
     .sort((first, second) => getRank(first) - getRank(second))
     .map(({ exercise }) => exercise);
 }
-
-export function findExerciseByName(exercises: Exercise[], name: string): Exercise | undefined {
-  return exercises.find((exercise) => foldText(exercise.name) === foldText(name));
-}

@@ -1,11 +1,15 @@
+import { i18n } from '@/lib/i18n/i18n';
 import { getStoredRecord, listRecords } from '@/lib/records/queries';
-import type { LiveRecord, RecordChange, Records } from '@/lib/records/types';
+import type { LiveRecord, RecordChange, RecordData, Records } from '@/lib/records/types';
 
 import { findPreviousSet, listLastSets, type ExerciseHistory } from '../exerciseHistory';
+import { getExercise } from '../exercises';
+import { createNameSchema } from '../textRules';
 import {
   flattenWorkout,
   groupSets,
   hasValues,
+  MAX_SET_COUNT,
   pickSetValues,
   type TemplateSet,
   type Workout,
@@ -18,7 +22,9 @@ export function listTemplates(records: Records, localeTag: string): LiveRecord<'
 }
 
 export function putTemplate(templateId: string, name: string, workout: Workout): RecordChange {
-  const sets = flattenWorkout(workout).map(({ id, completedAt, ...set }) => set);
+  const sets = flattenWorkout(workout)
+    .slice(0, MAX_SET_COUNT)
+    .map(({ id, completedAt, ...set }) => set);
   return { collection: 'template', id: templateId, data: { name, sets } };
 }
 
@@ -55,4 +61,19 @@ export function buildTemplateWorkout(
       return { ...entry, sets };
     }),
   );
+}
+
+/** The names of the template's exercises, in order. */
+export function describeTemplate(records: Records, { sets }: RecordData<'template'>): string {
+  return [...new Set(sets.map(({ exerciseId }) => exerciseId))]
+    .map((id) => getExercise(records, id).name)
+    .join(', ');
+}
+
+/** A template's name must differ from those of all others. */
+export function createTemplateNameSchema(records: Records, templateId: string) {
+  const takenNames = listRecords(records, 'template').flatMap(({ id, data }) =>
+    id === templateId ? [] : data.name,
+  );
+  return createNameSchema(takenNames, i18n.t('gym.templates.duplicate'));
 }
