@@ -16,7 +16,7 @@ export function RingSummary({ share, children }: { share: number; children: Reac
   return (
     <View accessible style={styles.row}>
       <CircularProgress
-        size={72}
+        size={76}
         width={8}
         fill={Math.min(1, share) * 100}
         rotation={0}

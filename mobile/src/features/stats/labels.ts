@@ -8,8 +8,7 @@ import type { DateRange } from './periods';
 
 export type Measure = 'distance' | 'hours' | 'workouts' | 'pages' | 'rounds' | 'done';
 
-/** The figure that stands for each kind in tiles and charts. */
-export const MEASURE_BY_KIND: Record<ActivityKind, Measure> = {
+const MEASURE_BY_KIND: Record<ActivityKind, Measure> = {
   general: 'done',
   work: 'hours',
   run: 'distance',
@@ -39,6 +38,12 @@ export function getMeasureValue(measure: Measure, totals: Totals): number {
   }
 }
 
+/** The figure that stands for `kind` in tiles and charts, or the time if sessions were only timed. */
+export function chooseMeasure(kind: ActivityKind, totals: Totals): Measure {
+  const measure = MEASURE_BY_KIND[kind];
+  return getMeasureValue(measure, totals) === 0 && totals.trackedMs > 0 ? 'hours' : measure;
+}
+
 export function formatTotalTime(durationMs: number, formatter: Formatter): string {
   if (durationMs < MIN_ROUNDED_HOURS * HOUR_MS) return formatter.formatDuration(durationMs / MINUTE_MS);
   return i18n.t('stats.values.hours', { value: formatter.formatNumber(durationMs / HOUR_MS) });
@@ -55,7 +60,7 @@ export function formatMeasure(
 
 /** "21.4 km", "3 workouts" or "32 h", by kind. */
 export function describeTotals(kind: ActivityKind, totals: Totals, formatter: Formatter): string {
-  const measure = MEASURE_BY_KIND[kind];
+  const measure = chooseMeasure(kind, totals);
   return formatMeasure(measure, getMeasureValue(measure, totals), formatter);
 }
 

@@ -9,7 +9,7 @@ import { useToday } from '@/hooks/useNow';
 import type { ActivityKind } from '@/lib/records/types';
 
 import { addTotals, createTotals } from '../doneEntry';
-import { describeTotals, formatTotalTime, getMeasureValue, MEASURE_BY_KIND } from '../labels';
+import { chooseMeasure, formatMeasure, formatTotalTime, getMeasureValue } from '../labels';
 import type { DateRange } from '../periods';
 import { PeriodStepper } from '../PeriodStepper';
 import type { BucketTotals } from '../totals';
@@ -31,12 +31,24 @@ export function TrendCard({ kind, selection, buckets }: TrendCardProps) {
   const today = useToday();
   const [selectedRange, setSelectedRange] = useState<DateRange>();
   const { period, canStepBack, canStepForward, stepPeriod } = selection;
-  const measure = MEASURE_BY_KIND[kind];
+  const periodTotals = buckets.reduce(addTotals, createTotals());
+  const measure = chooseMeasure(kind, periodTotals);
   const periodName = describePeriod(period, today, formatter);
   const selectedBucket = buckets.find(
     ({ fromDate, toDate }) => fromDate === selectedRange?.fromDate && toDate === selectedRange.toDate,
   );
-  const totals = selectedBucket ?? buckets.reduce(addTotals, createTotals());
+  const totals = selectedBucket ?? periodTotals;
+  const points = buckets.map((bucket) => {
+    const { name, axisLabel } = getBucketLabels(period.unit, bucket.fromDate, formatter);
+    const value = getMeasureValue(measure, bucket);
+    return { axisLabel, value, description: `${name}: ${formatMeasure(measure, value, formatter)}` };
+  });
+  const doneMetric = { label: t('stats.activity.done'), value: formatter.formatNumber(totals.doneCount) };
+  const timeMetric = { label: t('stats.activity.time'), value: formatTotalTime(totals.trackedMs, formatter) };
+  const bestMetric = {
+    label: t(`stats.activity.best.${period.unit}`),
+    value: formatMeasure(measure, Math.max(...points.map(({ value }) => value)), formatter),
+  };
 
   function toggleBucket(index: number | null) {
     const bucket = index === null ? undefined : buckets[index];
@@ -49,7 +61,7 @@ export function TrendCard({ kind, selection, buckets }: TrendCardProps) {
         caption={
           selectedBucket ? getBucketLabels(period.unit, selectedBucket.fromDate, formatter).name : periodName
         }
-        title={describeTotals(kind, totals, formatter)}
+        title={formatMeasure(measure, getMeasureValue(measure, totals), formatter)}
         titleVariant="display"
         canStepBack={canStepBack}
         canStepForward={canStepForward}
@@ -59,19 +71,17 @@ export function TrendCard({ kind, selection, buckets }: TrendCardProps) {
         title={periodName}
         measure={measure}
         color={colors[kind]}
-        points={buckets.map((bucket) => {
-          const { name, axisLabel } = getBucketLabels(period.unit, bucket.fromDate, formatter);
-          const description = `${name}: ${describeTotals(kind, bucket, formatter)}`;
-          return { axisLabel, description, value: getMeasureValue(measure, bucket) };
-        })}
+        points={points}
         selectedIndex={selectedBucket && buckets.indexOf(selectedBucket)}
         onSelect={toggleBucket}
       />
       <Divider />
       <MetricRow
         metrics={[
-          { label: t('stats.activity.done'), value: formatter.formatNumber(totals.doneCount) },
-          { label: t('stats.activity.time'), value: formatTotalTime(totals.trackedMs, formatter) },
+          // The figure in the title is not repeated.
+          ...(measure === 'done' || measure === 'workouts' ? [] : [doneMetric]),
+          ...(measure === 'hours' ? [] : [timeMetric]),
+          bestMetric,
         ]}
       />
     </Card>

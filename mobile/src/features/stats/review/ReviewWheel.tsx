@@ -29,7 +29,7 @@ const LABEL_HOURS = [0, 3, 6, 9, 12, 15, 18, 21];
 
 function Ring({ arcs, band, opacity }: { arcs: ReviewArc[]; band: Band; opacity: number }) {
   const { colors } = useTheme();
-  // Longest first, so that an arc inside another stays visible.
+  // Longest first. An arc that overlaps a longer one takes the band's inner half, so that both stay visible.
   const sortedArcs = [...arcs].sort(
     (first, second) => second.endMinute - second.startMinute - (first.endMinute - first.startMinute),
   );
@@ -42,9 +42,15 @@ function Ring({ arcs, band, opacity }: { arcs: ReviewArc[]; band: Band; opacity:
         strokeWidth={band.outerRadius - band.innerRadius}
       />
       {sortedArcs.map(({ kind, startMinute, endMinute }, index) => {
+        const isOverlapping = sortedArcs
+          .slice(0, index)
+          .some(
+            (arc) =>
+              Math.min(arc.endMinute, endMinute) - Math.max(arc.startMinute, startMinute) > MIN_ARC_MINUTES,
+          );
         const d = buildSectorPath(
           { startMinute, endMinute: Math.max(endMinute, startMinute + MIN_ARC_MINUTES) },
-          band,
+          isOverlapping ? { ...band, outerRadius: getMiddleRadius(band) } : band,
         );
         return (
           <G key={index}>
