@@ -14,7 +14,7 @@ test.beforeEach(async ({ page }) => {
 test('the day shifts to now, a fixed event stays and a missed one gets the next free slot', async ({
   page,
 }) => {
-  await page.getByRole('switch', { name: 'Train' }).click();
+  await page.getByRole('checkbox', { name: 'Train' }).click();
   await pressButton(page, 'Move 2 items');
 
   await expect(page.getByTestId('entry-row')).toContainText([

@@ -97,7 +97,6 @@ export function ProposalCard({ proposal, slot, onSelectSlot }: ProposalCardProps
   const details = [
     formatter.formatRelativeDate(item.startDate, today),
     span && duration,
-    item.repeat !== 'none' && describeRepeat(item, formatter),
     item.kind !== 'general' && t(`common.kinds.${item.kind}`),
     project?.name,
   ];
@@ -129,6 +128,9 @@ export function ProposalCard({ proposal, slot, onSelectSlot }: ProposalCardProps
           highlight={slot ? { ...slot, endMinute: Math.min(slot.endMinute, MINUTES_PER_DAY) } : undefined}
         />
       </View>
+      {item.repeat !== 'none' && (
+        <Note icon="repeat" text={t('quickText.repeats', { pattern: describeRepeat(item, formatter) })} />
+      )}
       {slot && <SlotNotes proposal={proposal} slot={slot} />}
       {slot && proposal.isDurationLearned && (
         <Note icon="sparkles" text={t('quickText.learnedLength', { duration })} />

@@ -5,11 +5,12 @@ import { EmptyState } from '@/components/feedback/EmptyState';
 import { commitWithUndo } from '@/components/feedback/toast';
 import { Button } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/Card';
+import { CheckMark } from '@/components/ui/CheckMark';
 import { KindTile } from '@/components/ui/IconTile';
+import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { StackHeader } from '@/components/ui/StackHeader';
-import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useFormatter } from '@/contexts/FormatterContext';
 import { useDayPlan } from '@/features/items/hooks';
 import { usePlanningContext } from '@/features/quickText/usePlanningContext';
@@ -57,6 +58,12 @@ export function ReplanScreen() {
     goBack();
   }
 
+  function toggleFixed(key: string) {
+    setFixedKeys(
+      fixedKeys.includes(key) ? fixedKeys.filter((fixedKey) => fixedKey !== key) : [...fixedKeys, key],
+    );
+  }
+
   function describeRow({ entry, target }: ReplanRow): string {
     const time = formatMinute(entry.startMinute);
     if (!target) return t('replan.stays', { time });
@@ -67,14 +74,13 @@ export function ReplanScreen() {
   function renderRow(row: ReplanRow) {
     const { key, title, kind } = row.entry.occurrence;
     return (
-      <SwitchRow
+      <ListRow
         key={key}
         leading={<KindTile kind={kind} />}
         title={title}
         description={describeRow(row)}
-        isOn={!fixedKeys.includes(key)}
-        onChange={(isOn) =>
-          setFixedKeys(isOn ? fixedKeys.filter((fixedKey) => fixedKey !== key) : [...fixedKeys, key])
+        trailing={
+          <CheckMark label={title} isChecked={!fixedKeys.includes(key)} onPress={() => toggleFixed(key)} />
         }
       />
     );
@@ -104,7 +110,7 @@ export function ReplanScreen() {
         />
       }
     >
-      <DayPreview size={WHEEL_SIZE} date={today} entries={replan.previewEntries} />
+      <DayPreview hasSolidArcs size={WHEEL_SIZE} date={today} entries={replan.previewEntries} />
       {remaining.length > 0 && (
         <>
           <DelayCard

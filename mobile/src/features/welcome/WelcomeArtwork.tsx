@@ -20,7 +20,7 @@ import {
   TRACK_BAND,
 } from '@/features/wheel/geometry';
 
-const WHEEL_SIZE = 250;
+export const WHEEL_SIZE = 250;
 const ICON_SIZE = 16;
 const VIEW_BOX = `${-DISC_RADIUS} ${-DISC_RADIUS} ${2 * DISC_RADIUS} ${2 * DISC_RADIUS}`;
 const ICON_RADIUS = (getMiddleRadius(TRACK_BAND) * WHEEL_SIZE) / (2 * DISC_RADIUS);

@@ -13,7 +13,7 @@ import { SPACING } from '@/constants/theme';
 import { goBack } from '@/lib/navigation';
 
 import { SleepTimesCard } from './SleepTimesCard';
-import { QuickTextArtwork, WheelArtwork } from './WelcomeArtwork';
+import { QuickTextArtwork, WHEEL_SIZE, WheelArtwork } from './WelcomeArtwork';
 
 const STEPS = [
   { name: 'wheel', Content: WheelArtwork },
@@ -77,6 +77,7 @@ export function WelcomeScreen() {
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },
   progress: { flex: 1 },
-  content: { flexGrow: 2, justifyContent: 'center' },
-  texts: { flexGrow: 1, gap: SPACING.sm, paddingHorizontal: SPACING.sm },
+  // The minimum heights keep the heading at one position in all steps.
+  content: { flexGrow: 2, minHeight: WHEEL_SIZE, justifyContent: 'center' },
+  texts: { flexGrow: 1, minHeight: 130, gap: SPACING.sm, paddingHorizontal: SPACING.sm },
 });
