@@ -55,7 +55,7 @@ test('a ride survives a restart, skips its pause and exports as GPX', async ({ p
   await replayTrace(page, 305);
   await pressButton(page, 'Done');
   await expect(page.getByTestId('distance')).toHaveText(/^2\.0\d km$/);
-  await expect(page.getByTestId('track-metrics')).toContainText(/(11\.9|12|12\.1)Avg km\/h/);
+  await expect(page.getByTestId('track-metrics')).toContainText(/(11\.9|12\.[01])Avg km\/h/);
 
   await pressButton(page, 'Export as GPX');
   await page.waitForFunction(() => window.kadran.services.files.sharedFiles.length > 0);

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { RADIUS } from '@/constants/theme';
+import { RADIUS, SPACING } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 
 import { buildSchedule, getPhaseElapsedMs, type FocusRun } from './focusSchedule';
@@ -28,6 +28,12 @@ export function RoundIndicator({ run, elapsedMs }: { run: FocusRun; elapsedMs: n
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 8 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    marginTop: SPACING.sm,
+  },
   bar: { width: 36, height: 8, borderRadius: RADIUS.full, overflow: 'hidden' },
 });

@@ -1,8 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { HeroMetric } from '@/components/ui/HeroMetric';
 import { MetricRow } from '@/components/ui/MetricRow';
+import { Text } from '@/components/ui/Text';
+import { SPACING } from '@/constants/theme';
 import { useFormatter } from '@/contexts/FormatterContext';
 import type { OccurrenceScreenProps } from '@/features/items/OccurrenceRoute';
 import { useSessionTime } from '@/features/timers/useSessionTime';
@@ -11,6 +14,9 @@ import { SECOND_MS } from '@/lib/time/localDate';
 
 import { calculatePace, formatPace } from './formatPace';
 import { formatKilometers, formatSpeed } from './trackLabels';
+
+/** With this many other figures, the time moves up beside the distance. */
+const FULL_ROW_COUNT = 3;
 
 interface TrackMetricsCardProps extends OccurrenceScreenProps {
   distanceM: number;
@@ -50,17 +56,38 @@ export function TrackMetricsCard({
         : t('tracking.meters', { meters: formatter.formatNumber(elevationGainM) }),
   };
   const metrics = [
-    time,
     averagePace,
     ...(isCycling ? [averageSpeed] : []),
     ...(currentSpeedMps === undefined ? [] : [current]),
     climb,
   ];
+  const isRowFull = metrics.length >= FULL_ROW_COUNT;
 
   return (
     <Card testID="track-metrics">
-      <HeroMetric testID="distance" value={formatKilometers(distanceM, formatter)} unit={t('tracking.km')} />
-      <MetricRow metrics={metrics} />
+      <View style={styles.heading}>
+        <HeroMetric
+          testID="distance"
+          value={formatKilometers(distanceM, formatter)}
+          unit={t('tracking.km')}
+        />
+        {isRowFull && (
+          <Text variant="display" isTabular>
+            {time.value}
+          </Text>
+        )}
+      </View>
+      <MetricRow metrics={isRowFull ? metrics : [time, ...metrics]} />
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: SPACING.gap,
+  },
+});

@@ -1,14 +1,17 @@
 import type { Formatter } from '@/lib/i18n/formatter';
-import { padTwoDigits } from '@/lib/time/localDate';
+
+/** Keeps trailing zeros, so that a changing figure keeps its width. */
+function formatFixed(value: number, fractionDigits: number, { formatNumber }: Formatter): string {
+  const decimalSeparator = formatNumber(0.5, 1).charAt(1);
+  return value.toFixed(fractionDigits).replace('.', decimalSeparator);
+}
 
 /** Kilometres with two decimals, rounded down so that a kilometre shows only once its split exists. */
-export function formatKilometers(distanceM: number, { formatNumber }: Formatter): string {
-  const hundredths = Math.floor(distanceM / 10);
-  const decimalSeparator = formatNumber(0.5, 1).charAt(1);
-  return `${formatNumber(Math.floor(hundredths / 100))}${decimalSeparator}${padTwoDigits(hundredths % 100)}`;
+export function formatKilometers(distanceM: number, formatter: Formatter): string {
+  return formatFixed(Math.floor(distanceM / 10) / 100, 2, formatter);
 }
 
 /** Kilometres per hour for a pace. */
-export function formatSpeed(secPerKm: number | null, { formatNumber }: Formatter): string {
-  return secPerKm ? formatNumber(3600 / secPerKm, 1) : '–';
+export function formatSpeed(secPerKm: number | null, formatter: Formatter): string {
+  return secPerKm ? formatFixed(3600 / secPerKm, 1, formatter) : '–';
 }
