@@ -4,7 +4,7 @@ import { getCursorFocus } from '@/features/wheel/cursorFocus';
 import { describeCenter } from '@/features/wheel/describeCenter';
 import type { Formatter } from '@/lib/i18n/formatter';
 import { i18n } from '@/lib/i18n/i18n';
-import { getMinuteOfDay } from '@/lib/time/localDate';
+import { getMinuteOfDay, SECOND_MS } from '@/lib/time/localDate';
 import type { TimeSpan } from '@/lib/time/timeSpan';
 
 import { getThemedColor } from './themedColor';
@@ -46,7 +46,7 @@ function describeTiming(
 ): Pick<WidgetFrame, 'detail' | 'countdownEndMs'> {
   const time = formatInstantTime(span.startMs);
   if (!isCurrent) return { detail: i18n.t('widgets.startsAt', { time }), countdownEndMs: span.startMs };
-  if (occurrence.durationMin === null || occurrence.startTime === null || span.endMs <= atMs)
+  if (occurrence.durationMin === null || occurrence.startTime === null || span.endMs < atMs + SECOND_MS)
     return { detail: i18n.t('items.runningSince', { time }), countdownEndMs: 0 };
   return {
     detail: i18n.t('widgets.until', { time: formatInstantTime(span.endMs) }),
@@ -97,11 +97,11 @@ function buildFrame(
   };
 }
 
-/** Splits the day wherever an unfinished entry starts or ends. */
+/** Splits the day wherever an unfinished entry starts or ends. A timer that ran past midnight "ends" just after it. */
 function splitDay(day: PlannedDay): TimeSpan[] {
   const edges = listUnfinished(day)
     .flatMap(({ span }) => [span.startMs, span.endMs])
-    .filter((ms) => day.startMs < ms && ms < day.endMs);
+    .filter((ms) => day.startMs + SECOND_MS <= ms && ms < day.endMs);
   const starts = [...new Set([day.startMs, ...edges])].sort((first, second) => first - second);
   return starts.map((startMs, index) => ({ startMs, endMs: starts[index + 1] ?? day.endMs }));
 }
