@@ -19,6 +19,8 @@ export function startWatch(runtime: Runtime): void {
     services.watch.sendState(JSON.stringify(buildWatchState(snapshot, savedReceipts))),
   );
 
+  services.backgroundTask.subscribe(republish);
+
   async function processMessage(json: string): Promise<void> {
     const commands = parseCommands(json);
     if (commands.length > 0) {

@@ -6,7 +6,7 @@ import { buildLockScreenContent, buildWidgetContent } from './widgetContent';
 
 /** Keeps the home-screen widgets and the lock screen up to date. */
 export function startWidgets(runtime: Runtime): void {
-  const { widgets, lockScreen } = runtime.services;
+  const { widgets, lockScreen, backgroundTask } = runtime.services;
   const republish = observeSnapshot(runtime, async (snapshot, nowMs) => {
     await Promise.all([
       widgets.publish(buildWidgetContent(snapshot, nowMs, selectFormatter(runtime.store.getState()))),
@@ -14,4 +14,5 @@ export function startWidgets(runtime: Runtime): void {
     ]);
   });
   widgets.setRefreshHandler(republish);
+  backgroundTask.subscribe(republish);
 }
