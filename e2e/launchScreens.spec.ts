@@ -88,3 +88,26 @@ test('the welcome does not cover a deep link', async ({ page }) => {
 
   await expectOnlyScreen(page, 'item-form');
 });
+
+test('the overview does not cover the target of a notification', async ({ page }) => {
+  await openApp(page);
+  await addItem(page, { title: 'Call', date: '2027-01-12', time: '09:05' });
+  await page.waitForFunction(() => window.kadran.services.notifications.listScheduled().length > 0);
+
+  await page.evaluate(async (durationMs) => {
+    const { clock, notifications, system } = window.kadran.services;
+    system.setForeground(false);
+    clock.advanceBy(durationMs);
+    system.setForeground(true);
+    const [notificationId = ''] = await notifications.listPresentedIds();
+    await notifications.sendResponse(notificationId, 'open');
+  }, DAY_MIN * 60_000);
+
+  await expectOnlyScreen(page, 'item-detail');
+});
+
+test('the overview lists imported events', async ({ page }) => {
+  await openApp(page, { data: 'demo', path: '/overview' });
+
+  await expect(page.getByTestId('overview')).toContainText('Design review');
+});

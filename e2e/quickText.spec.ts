@@ -118,3 +118,13 @@ test('the item form completes a title with its kind and project', async ({ page 
   await expect(page.getByRole('radio', { name: 'Running' })).toBeChecked();
   await expect(page.getByRole('button', { name: /^Project/ })).toContainText('Half marathon plan');
 });
+
+test('a slot that overlaps an imported meeting is proposed with a note that names it', async ({ page }) => {
+  await openApp(page, { data: 'demo' });
+
+  await typeQuickText(page, 'report tomorrow 3h');
+
+  await expect(page.getByTestId('proposal')).toContainText(
+    /17:00 – 20:00.*At the same time in your calendar:.*Choir practice/,
+  );
+});

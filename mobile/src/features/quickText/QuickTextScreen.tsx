@@ -64,6 +64,7 @@ export function QuickTextScreen() {
   const context = usePlanningContext();
   const selectedDate = useAppSelector((state) => state.wheel.selectedDate);
   const [text, setText] = useState('');
+  const [completedTitle, setCompletedTitle] = useState('');
   /** Null selects the to-do. */
   const [slotIndex, setSlotIndex] = useState<number | null>(0);
   const [isSubmitted, setIsSubmitted] = useState(false);
@@ -73,8 +74,8 @@ export function QuickTextScreen() {
   const guard = useDiscardGuard(!isEmpty);
 
   const proposal = useMemo(
-    () => savedProposal ?? buildProposal(text, context, { language, selectedDate }),
-    [savedProposal, text, context, language, selectedDate],
+    () => savedProposal ?? buildProposal(text, context, { language, selectedDate, completedTitle }),
+    [savedProposal, text, context, language, selectedDate, completedTitle],
   );
   const slot = slotIndex === null ? null : (proposal.slots[slotIndex] ?? proposal.slots[0]);
   const item = buildProposedItem(proposal, slot);
@@ -82,6 +83,11 @@ export function QuickTextScreen() {
   const suggestions = listTitleSuggestions(context.records, item.title, getLocalDate(context.nowMs)).filter(
     ({ title }) => title !== item.title && text.includes(item.title),
   );
+
+  function applySuggestion(title: string) {
+    setText(completeTitle(text, item.title, title));
+    setCompletedTitle(title);
+  }
 
   function saveItem() {
     setIsSubmitted(true);
@@ -152,10 +158,7 @@ export function QuickTextScreen() {
           </View>
         </View>
         {!isEmpty && (isSubmitted || item.title !== '') && <FieldError message={titleError} />}
-        <SuggestionRow
-          suggestions={suggestions}
-          onSelect={({ title }) => setText(completeTitle(text, item.title, title))}
-        />
+        <SuggestionRow suggestions={suggestions} onSelect={({ title }) => applySuggestion(title)} />
       </Card>
       {isEmpty ? (
         <>

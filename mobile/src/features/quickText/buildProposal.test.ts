@@ -106,6 +106,16 @@ test('a known title brings its kind and length', async () => {
   expect(buildProposal('push day', context, OPTIONS).todo).toMatchObject({ kind: 'gym', durationMin: 75 });
 });
 
+test.each([
+  ['tomorrow Morning run', 'Morning run', { startDate: '2027-01-12', startTime: null }],
+  ['Friday drinks 45 min', 'Friday drinks', { startDate: '2027-01-11', durationMin: 45 }],
+  ['Dinner at 9', 'Dinner', { startTime: '21:00' }],
+])('"%s" keeps the completed title "%s"', async (text, completedTitle, expectedFields) => {
+  const { todo } = buildProposal(text, await createPlanningContext([]), { ...OPTIONS, completedTitle });
+
+  expect(todo).toMatchObject({ title: completedTitle, ...expectedFields });
+});
+
 test('any text with a valid title gives items that match the record schema', async () => {
   const context = await createPlanningContext(WORKDAY);
   const word = fc.oneof(

@@ -16,15 +16,19 @@ import type { DaySegment } from '@/lib/time/timeSpan';
 
 import { extractRepeat } from './extractRepeat';
 import { findFreeSlots, roundUpMinute, type PlanningContext } from './freeSlots';
-import { parseQuickText } from './parseQuickText';
+import { parseQuickText, type QuickTextOptions } from './parseQuickText';
 import { findTitleDefaults, getLearnedDurationMin } from './titleHistory';
 
 const SLOT_COUNT = 3;
+/** A private-use character, which no grammar rule matches. */
+const TITLE_PLACEHOLDER = '\uf8f0';
 
 export interface ProposalOptions {
   language: Language;
   /** The date that the wheel shows. Applies if the text names none and it is not in the past. */
   selectedDate: LocalDate | null;
+  /** A suggestion that the user picked. Its words stay in the title even if they read as a date or time. */
+  completedTitle?: string;
 }
 
 export interface Proposal {
@@ -35,6 +39,19 @@ export interface Proposal {
   /** `fallback` means that no gap fits, so the only slot overlaps events or crosses midnight. */
   slotSource: 'typed' | 'free' | 'fallback';
   isDurationLearned: boolean;
+}
+
+function parseFields(line: string, options: QuickTextOptions) {
+  const { remainingText, ...repeatFields } = extractRepeat(line);
+  return { ...repeatFields, ...parseQuickText(remainingText, options) };
+}
+
+/** `completedTitle` is hidden from the grammar only if necessary, since a word like "dinner" disambiguates an hour. */
+function parseLine(line: string, options: QuickTextOptions, completedTitle = '') {
+  const fields = parseFields(line, options);
+  if (fields.title.includes(completedTitle) || !line.includes(completedTitle)) return fields;
+  const { title, ...schedule } = parseFields(line.replace(completedTitle, TITLE_PLACEHOLDER), options);
+  return { ...schedule, title: title.replace(TITLE_PLACEHOLDER, () => completedTitle) };
 }
 
 /** The first date from `rule.startDate` on which the item occurs. */
@@ -74,10 +91,10 @@ function proposeSlots(
 /** Turns typed `text` into an item. What it leaves open comes from earlier items of the same title. */
 export function buildProposal(text: string, context: PlanningContext, options: ProposalOptions): Proposal {
   const { records, profile, nowMs } = context;
-  const { language, selectedDate } = options;
+  const { language, selectedDate, completedTitle } = options;
   const today = getLocalDate(nowMs);
-  const { remainingText, repeat, weekdays } = extractRepeat(cleanLine(text));
-  const { title, date, time, ...parsed } = parseQuickText(remainingText, { now: new Date(nowMs), language });
+  const parsed = parseLine(cleanLine(text), { now: new Date(nowMs), language }, completedTitle);
+  const { title, date, time, repeat, weekdays } = parsed;
 
   const defaults = findTitleDefaults(records, title, today);
   const learnedMin = parsed.durationMin === null ? getLearnedDurationMin(records, title) : null;
