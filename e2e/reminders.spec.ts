@@ -38,7 +38,7 @@ test('a denied permission shows a banner that leads to the system settings', asy
   await openApp(page);
   await page.evaluate(() => (window.kadran.services.notifications.promptAnswer = 'denied'));
   await addItem(page, { title: 'Call', time: '10:00' });
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await pressButton(page, 'Settings');
   await pressButton(page, 'Open system settings');
 
   expect(await page.evaluate(() => window.kadran.services.system.openedUrls)).toEqual(['app-settings:']);

@@ -35,7 +35,7 @@ test('a language change applies at once and survives a restart', async ({ page }
 
   await restartApp(page);
 
-  await expect(page.getByRole('tab', { name: 'Ayarlar' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Ayarlar' })).toBeVisible();
 });
 
 test('a new wake time is shown in the chosen clock format', async ({ page }) => {

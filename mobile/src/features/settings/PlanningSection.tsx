@@ -1,10 +1,12 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { showToast } from '@/components/feedback/toast';
 import { DateTimeButton } from '@/components/form/DateTimeButton';
 import { SelectRow } from '@/components/form/SelectRow';
 import { ListRow } from '@/components/ui/ListRow';
+import { SPACING } from '@/constants/theme';
 import { useFormatter } from '@/contexts/FormatterContext';
 import { listReminderOptions } from '@/features/items/labels';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
@@ -27,11 +29,13 @@ function DayBoundaryRow({ field }: { field: keyof typeof ICON_BY_FIELD }) {
   }
 
   return (
-    <ListRow
-      icon={ICON_BY_FIELD[field]}
-      title={label}
-      trailing={<DateTimeButton mode="time" label={label} value={profile[field]} onChange={changeTime} />}
-    />
+    <View style={styles.timeRow}>
+      <ListRow
+        icon={ICON_BY_FIELD[field]}
+        title={label}
+        trailing={<DateTimeButton mode="time" label={label} value={profile[field]} onChange={changeTime} />}
+      />
+    </View>
   );
 }
 
@@ -61,3 +65,5 @@ export function PlanningSection() {
     </SettingsSection>
   );
 }
+
+const styles = StyleSheet.create({ timeRow: { paddingVertical: SPACING.xs } });
