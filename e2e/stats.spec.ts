@@ -1,5 +1,11 @@
 import { expect, test, type Page } from '@playwright/test';
 
+import { subscribeToCelebrations } from '@/features/badges/celebrations';
+import { startBadges } from '@/features/badges/startBadges';
+import { finishOccurrence } from '@/features/timers/timerActions';
+import { getData } from '@/lib/records/queries';
+import { buildItemChange } from '@dev/testing/createTestRuntime';
+
 import {
   addItem,
   advanceClock,
@@ -10,6 +16,7 @@ import {
   pressButton,
   restartApp,
 } from './support/app';
+import { createDevicePair, syncDevices } from './support/devices';
 
 function openTab(page: Page, name: 'index' | 'stats'): Promise<void> {
   return page.getByTestId(`tab-${name}`).click();
@@ -139,4 +146,42 @@ test('stats: five years of history render only a window of rows', async ({ page 
 
   await expect(page.getByTestId('trend-card')).toContainText('1,826Done');
   expect(await page.getByTestId('history-row').count()).toBeLessThan(300);
+});
+
+test('stats: imported events are not counted', async ({ page }) => {
+  await openApp(page, { data: 'demo', now: '2027-01-11T14:40' });
+  await expect(page.getByTestId('imported-row').first()).toBeVisible();
+
+  await openTab(page, 'stats');
+
+  // The demo's own items on this day: seven events of 720 minutes in all, and three to-dos.
+  await expect(findText(page, '3 of 10 done today')).toBeVisible();
+  await expect(page.getByRole('img', { name: /: planned 12 h, actual [^.]*$/ })).toBeVisible();
+});
+
+test('stats: a tap on a bar opens the review of its day', async ({ page }) => {
+  await openApp(page, { path: '/stats', data: 'demo', now: '2027-01-11T14:40' });
+
+  await page.getByRole('img', { name: /^Planned and actual/ }).click({ position: { x: 60, y: 120 } });
+
+  await expect(page).toHaveURL(/\/review\/2027-01-05$/);
+});
+
+test('stats: a badge reaches a second device without a second celebration', async () => {
+  const [first, second] = await createDevicePair();
+  const celebratingDevices: string[] = [];
+  for (const [name, device] of Object.entries({ first, second })) {
+    startBadges(device);
+    subscribeToCelebrations(device.store, () => celebratingDevices.push(name));
+  }
+  first.commit([buildItemChange('a'), buildItemChange('b')]);
+  first.dispatch(finishOccurrence('a'));
+
+  await syncDevices(first, second);
+  second.dispatch(finishOccurrence('b'));
+
+  expect(getData(second.getRecords(), 'badge', 'firstDone')).toEqual(
+    getData(first.getRecords(), 'badge', 'firstDone'),
+  );
+  expect(celebratingDevices).toEqual(['first']);
 });
