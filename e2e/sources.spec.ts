@@ -39,11 +39,11 @@ test('acceptance 8: 3 October shows the German holiday in German and still takes
   await expect(page.getByTestId('source-row')).toContainText('Stand: 09:00');
   await pressButton(page, 'Zurück');
 
-  await page.getByRole('tab', { name: 'Monat' }).click();
+  await page.getByTestId('tab-month').click();
   await page.getByTestId(`day-${year}-10-03`).click();
   await expect(page.getByTestId('day-chip')).toContainText('Tag der Deutschen Einheit');
 
-  await pressButton(page, /hinzufügen$/);
+  await pressButton(page, 'Eintrag hinzufügen');
   await page.getByRole('textbox', { name: 'Titel' }).fill('Wanderung');
   await pressButton(page, 'Speichern');
   await expect(page.getByTestId('entry-row')).toContainText('Wanderung');
@@ -62,14 +62,13 @@ test('acceptance 10: in airplane mode items can be added, edited and deleted, an
   await pressButton(page, 'Edit');
   await page.getByRole('textbox', { name: 'Title' }).fill('Call Ada');
   await pressButton(page, 'Save');
-  await expect(page.getByTestId('entry-row')).toContainText('Call Ada');
-  if (await page.getByTestId('item-detail').isHidden()) await openItem(page, 'Call Ada');
+  await openItem(page, 'Call Ada');
   await pressButton(page, 'Delete');
   await page.getByRole('dialog').getByRole('button', { name: 'Delete', exact: true }).click();
   await expect(page.getByTestId('entry-row')).toHaveCount(0);
 
   await expect(getAgendaRow(page, 'Design review')).toContainText('Stale');
-  await page.getByRole('tab', { name: 'Month' }).click();
+  await page.getByTestId('tab-month').click();
   await pressButton(page, /^Add calendars/);
   await expect(page.getByTestId('source-row')).toContainText('Stale');
 
@@ -123,7 +122,7 @@ test('a hidden source leaves the wheel, and a removed one leaves the list', asyn
   await expect(page.getByTestId('wheel')).toBeVisible();
   await expect(page.getByTestId('imported-row')).toHaveCount(0);
 
-  await page.getByRole('tab', { name: 'Month' }).click();
+  await page.getByTestId('tab-month').click();
   await pressButton(page, /^Add calendars/);
   await pressButton(page, /^Team calendar/);
   await pressButton(page, 'Remove');

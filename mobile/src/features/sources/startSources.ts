@@ -63,7 +63,10 @@ export function startSources(runtime: Runtime): void {
     clock.subscribe(refreshIfDue);
     network.subscribe((isConnected) => store.dispatch(followConnection(isConnected)));
     system.subscribeToForeground(followForeground);
-    followForeground(system.isInForeground());
+    // Also after a background launch, because the widgets draw the phone's events, which are not stored.
+    void store.dispatch(refreshPhoneCalendars());
+    if (system.isInForeground()) void store.dispatch(retryUnreachableSources());
+    refreshIfDue();
   }
 
   void start();

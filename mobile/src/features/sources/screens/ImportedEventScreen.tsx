@@ -14,6 +14,7 @@ import { useAppSelector } from '@/hooks/useStore';
 import { getLocalDate, getLocalTime, MINUTE_MS } from '@/lib/time/localDate';
 
 import { findClubLeague } from '../catalog';
+import { formatDescription } from '../descriptionText';
 import { useCatalog } from '../hooks';
 import { selectImportedEntries, type ImportedEntry } from '../importedEntries';
 import { describeEventSpan, getSourceTitle, joinLabels } from '../labels';
@@ -77,7 +78,7 @@ function ImportedEvent({ entry }: { entry: ImportedEntry }) {
       </ListCard>
       {description ? (
         <Card>
-          <Text selectable>{description}</Text>
+          <Text selectable>{formatDescription(description)}</Text>
         </Card>
       ) : null}
       <Footnote text={t('sources.event.readOnly')} />

@@ -1,7 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
+import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
+import type { ColorName } from '@/constants/colors';
 import { SPACING } from '@/constants/theme';
 import { useFormatter } from '@/contexts/FormatterContext';
 
@@ -10,7 +12,26 @@ import type { ImportedEntry } from '../importedEntries';
 import { describeMatchState, formatScore } from '../labels';
 import type { Match } from '../types';
 
-export function Scoreboard({ entry: { event, source }, match }: { entry: ImportedEntry; match: Match }) {
+const TILE_SIZE = 52;
+
+function ClubColumn({ name, color }: { name: string; color: ColorName }) {
+  return (
+    <View style={styles.club}>
+      <IconTile icon="shield" color={color} size={TILE_SIZE} />
+      <Text variant="bodyStrong" isCentered>
+        {name}
+      </Text>
+    </View>
+  );
+}
+
+export function Scoreboard({
+  entry: { event, source, color },
+  match,
+}: {
+  entry: ImportedEntry;
+  match: Match;
+}) {
   const { formatInstantTime } = useFormatter();
   const isStale = useIsStale(source.id);
   const isLive = match.state === 'live' && !isStale;
@@ -23,22 +44,22 @@ export function Scoreboard({ entry: { event, source }, match }: { entry: Importe
           {stateLabel}
         </Text>
       )}
-      <Text variant="digits" isTabular isCentered aria-live="polite">
-        {formatScore(match) ?? kickoffLabel}
-      </Text>
-      <View style={styles.clubs}>
-        {[match.homeName, match.awayName].map((name, index) => (
-          <Text key={index} variant="headline" isCentered style={styles.club}>
-            {name}
+      <View style={styles.row}>
+        <ClubColumn name={match.homeName} color={color} />
+        <View style={styles.score}>
+          <Text variant="display" aria-live="polite">
+            {formatScore(match) ?? kickoffLabel}
           </Text>
-        ))}
+        </View>
+        <ClubColumn name={match.awayName} color={color} />
       </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.xs, paddingVertical: SPACING.xl },
-  clubs: { flexDirection: 'row', gap: SPACING.gap },
-  club: { flex: 1 },
+  card: { paddingVertical: SPACING.xl, paddingHorizontal: SPACING.sm },
+  row: { flexDirection: 'row', justifyContent: 'center', gap: SPACING.xs },
+  club: { flex: 1, alignItems: 'center', gap: SPACING.sm },
+  score: { minHeight: TILE_SIZE, alignSelf: 'flex-start', justifyContent: 'center' },
 });
