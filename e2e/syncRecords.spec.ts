@@ -1,5 +1,8 @@
 import { expect, test } from '@playwright/test';
 
+import { parseBackup } from '@/features/backup/backupFormat';
+import { createBackup } from '@/features/backup/createBackup';
+import { restoreBackup } from '@/features/backup/restoreBackup';
 import { buildOccurrenceChanges, putItem } from '@/features/items/editChanges';
 import { getOccurrence, getOccurrenceKey } from '@/features/items/occurrence';
 import { selectOutbox } from '@/features/sync/pendingRecords';
@@ -244,4 +247,21 @@ test('a deletion reaches the other device', async () => {
   await syncDevices(deviceB, deviceA);
 
   expect(getTitle(deviceA, 'call')).toBeUndefined();
+});
+
+test('a deleted item and its route that are restored from a backup stay after a sync', async () => {
+  const [deviceA, deviceB] = await createDevicePair();
+  const chunk = buildChunkChange(0);
+  deviceA.commit([buildItemChange('run'), chunk]);
+  const backupText = await deviceA.dispatch(createBackup());
+  deviceA.commit([putItem('run', null), { ...chunk, data: null }]);
+  await syncDevices(deviceA, deviceB);
+
+  await deviceA.dispatch(restoreBackup(await parseBackup(backupText)));
+  await syncDevices(deviceA, deviceB, deviceA);
+
+  for (const device of [deviceA, deviceB]) {
+    expect(getTitle(device, 'run')).toBe('run');
+    expect(await device.database.readTrackPoints(chunk.id)).toHaveLength(500);
+  }
 });

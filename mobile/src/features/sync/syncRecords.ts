@@ -46,6 +46,8 @@ export function syncRecords(): AppThunk<Promise<void>> {
     } catch (error) {
       hasFailed = true;
       if (error instanceof ApiError && error.status === 401) dispatch(expireSession(run.session));
+      // Users see every failure as "offline", so a defect needs a trace of its own.
+      if (!(error instanceof ApiError) && !isCancelled(run)) console.warn('Sync failed.', error);
     }
     if (!isCancelled(run)) dispatch(syncStateChanged({ isRunning: false, hasFailed, progress: null }));
   };
