@@ -1,5 +1,6 @@
 // The browser entry point: the same app as on a phone, with fakes in place of the device.
 import '@expo/metro-runtime';
+import './preview.css';
 
 import { registerRootComponent } from 'expo';
 

@@ -39,14 +39,15 @@ test('a screen reader steps through the items', async () => {
 
 test('dragging the dial re-renders no arc', async () => {
   const buildDialShapes = jest.spyOn(dialShapes, 'buildDialShapes');
-  const resting = { velocityX: 0, velocityY: 0 };
+  const right = { x: 350, y: 200, absoluteX: 350, absoluteY: 300 };
+  const top = { x: 200, y: 50, absoluteX: 200, absoluteY: 150, velocityX: 0, velocityY: 0 };
 
   act(() =>
     fireGestureHandler(getByGestureTestId('wheel-spin'), [
-      { state: State.BEGAN, x: 350, y: 200 },
-      { state: State.ACTIVE, x: 350, y: 200 },
-      { x: 200, y: 50, ...resting },
-      { state: State.END, x: 200, y: 50, ...resting },
+      { state: State.BEGAN, ...right },
+      { state: State.ACTIVE, ...right },
+      top,
+      { state: State.END, ...top },
     ]),
   );
   await act(() => jest.advanceTimersByTimeAsync(100));

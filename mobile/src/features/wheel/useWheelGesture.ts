@@ -42,6 +42,8 @@ export function useWheelGesture({
 }: WheelGestureOptions) {
   const lastFingerMinute = useSharedValue(0);
   const holdDeltaMinutes = useSharedValue(0);
+  // Fixed for a spin: the rows above the wheel change at midnight, which moves the view under the finger.
+  const viewOrigin = useSharedValue({ x: 0, y: 0 });
   const center = size / 2;
 
   function toDialPoint(x: number, y: number): DialPoint {
@@ -64,9 +66,15 @@ export function useWheelGesture({
   const spin = Gesture.Pan()
     .withTestId('wheel-spin')
     .minDistance(SPIN_START_DISTANCE)
-    .onBegin(({ x, y }) => trackFinger(x, y))
+    .onBegin(({ x, y, absoluteX, absoluteY }) => {
+      viewOrigin.set({ x: absoluteX - x, y: absoluteY - y });
+      trackFinger(x, y);
+    })
     .onStart(() => scheduleOnRN(onSpinStart))
-    .onUpdate(({ x, y }) => cursor.set(cursor.get() - trackFinger(x, y)))
+    .onUpdate(({ absoluteX, absoluteY }) => {
+      const origin = viewOrigin.get();
+      cursor.set(cursor.get() - trackFinger(absoluteX - origin.x, absoluteY - origin.y));
+    })
     .onEnd(({ x, y, velocityX, velocityY }) => {
       const [offsetX, offsetY] = [x - center, y - center];
       // Near the centre a small movement is a large angle, so the radius has a lower bound.
