@@ -8,7 +8,7 @@ import type { DemoContext } from './types';
 
 interface DemoExercise {
   exerciseId: string;
-  /** The values in the latest workout; earlier ones are lower. */
+  /** The highest values; earlier workouts have lower ones. */
   weightKg: number;
   weightStepKg: number;
   reps: number[];

@@ -1,11 +1,11 @@
-import { lruMemoize } from '@reduxjs/toolkit';
+import { lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
 
-import { getData, listRecords } from '@/lib/records/queries';
+import { getData, listRecords, listSessionRecords } from '@/lib/records/queries';
 import { getSessionShardName } from '@/lib/records/shardNames';
-import type { Records } from '@/lib/records/types';
+import type { LiveRecord, Records } from '@/lib/records/types';
 
 import type { SetEntry } from './workout';
-import { listCompletedSets, type WorkoutSet } from './workoutMetrics';
+import { pickCompletedSets, type WorkoutSet } from './workoutMetrics';
 
 /** The completed sets of one exercise in one workout. */
 export interface ExerciseLog {
@@ -24,6 +24,19 @@ interface HistoryQuery {
   beforeMs: number;
 }
 
+function appendValue<Value>(valuesByKey: Map<string, Value[]>, key: string, value: Value): void {
+  const values = valuesByKey.get(key);
+  if (values) values.push(value);
+  else valuesByKey.set(key, [value]);
+}
+
+/** Cached per workout, so that a rebuild of the history reads no set again. */
+const groupByExercise = weakMapMemoize((setRecords: readonly LiveRecord<'workoutSet'>[]) => {
+  const setsByExerciseId = new Map<string, WorkoutSet[]>();
+  for (const set of pickCompletedSets(setRecords)) appendValue(setsByExerciseId, set.exerciseId, set);
+  return setsByExerciseId;
+});
+
 function buildHistory({ records, excludedSessionId, beforeMs }: HistoryQuery): ExerciseHistory {
   const sessions = listRecords(records, 'workoutSession')
     .map(({ id, data }) => ({
@@ -35,13 +48,10 @@ function buildHistory({ records, excludedSessionId, beforeMs }: HistoryQuery): E
     .sort((first, second) => second.startMs - first.startMs);
 
   const history = new Map<string, ExerciseLog[]>();
-  for (const session of sessions) {
-    for (const set of listCompletedSets(records, session.sessionId)) {
-      const logs = history.get(set.exerciseId) ?? [];
-      history.set(set.exerciseId, logs);
-      if (logs.at(-1)?.sessionId !== session.sessionId) logs.push({ ...session, sets: [] });
-      logs.at(-1)?.sets.push(set);
-    }
+  for (const { sessionId, startMs, templateId } of sessions) {
+    groupByExercise(listSessionRecords(records, 'workoutSet', sessionId)).forEach((sets, exerciseId) =>
+      appendValue(history, exerciseId, { sessionId, startMs, templateId, sets }),
+    );
   }
   return history;
 }

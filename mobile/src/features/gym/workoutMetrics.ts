@@ -1,5 +1,5 @@
 import { listSessionRecords } from '@/lib/records/queries';
-import type { RecordData, Records } from '@/lib/records/types';
+import type { LiveRecord, RecordData, Records } from '@/lib/records/types';
 import { HOUR_MS } from '@/lib/time/localDate';
 
 import type { Muscle } from './catalog/exerciseCatalog';
@@ -16,12 +16,16 @@ export const FALLBACK_BODY_WEIGHT_KG = 70;
 /** The logged weight of this exercise is a counterweight, so it is no load. */
 const ASSISTED_EXERCISE_ID = 'assisted-pull-up';
 
-/** The completed sets of one workout, in order. `sessionId` is the occurrence key. */
-export function listCompletedSets(records: Records, sessionId: string): WorkoutSet[] {
-  return listSessionRecords(records, 'workoutSet', sessionId)
+export function pickCompletedSets(setRecords: readonly LiveRecord<'workoutSet'>[]): WorkoutSet[] {
+  return setRecords
     .map(({ data }) => data)
     .filter(({ completedAt }) => completedAt !== null)
     .sort((first, second) => first.orderIndex - second.orderIndex);
+}
+
+/** The completed sets of one workout, in order. `sessionId` is the occurrence key. */
+export function listCompletedSets(records: Records, sessionId: string): WorkoutSet[] {
+  return pickCompletedSets(listSessionRecords(records, 'workoutSet', sessionId));
 }
 
 export function listWorkingSets(sets: readonly WorkoutSet[]): WorkoutSet[] {

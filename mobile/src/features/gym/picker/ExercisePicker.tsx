@@ -54,6 +54,12 @@ export function ExercisePicker({ mode, workout, history, onSelect, onClose }: Ex
     else setSelectedIds([...selectedIds, exercise.id]);
   }
 
+  /** A new search hides the map, so it also drops the map's filter. */
+  function changeQuery(text: string) {
+    if (query === '') setMuscle(null);
+    setQuery(text);
+  }
+
   function revealCreatedExercise(id: string, name: string) {
     setQuery(name);
     setMuscle(null);
@@ -77,7 +83,7 @@ export function ExercisePicker({ mode, workout, history, onSelect, onClose }: Ex
         clearButtonMode="while-editing"
         returnKeyType="search"
         value={query}
-        onChangeText={setQuery}
+        onChangeText={changeQuery}
       />
     </View>
   );
@@ -105,6 +111,7 @@ export function ExercisePicker({ mode, workout, history, onSelect, onClose }: Ex
       navigationBarTranslucent
       animationType="slide"
       aria-label={title}
+      aria-hidden={editedExerciseId !== null}
       onRequestClose={onClose}
     >
       <Screen testID="exercise-picker" isScrollable={false} header={header} footer={footer}>
