@@ -12,25 +12,32 @@ interface CheckMarkProps {
   onPress: () => void;
 }
 
-/** A checkbox with a full-size touch target. */
+/** A checkbox under a full-size touch target. */
 export function CheckMark({ label, isChecked, onPress }: CheckMarkProps) {
   const { colors } = useTheme();
   return (
-    <Touchable
-      role="checkbox"
-      aria-label={label}
-      aria-checked={isChecked}
-      onPress={onPress}
-      style={styles.target}
-    >
+    <View style={styles.container}>
       <View aria-hidden style={[styles.box, { borderColor: colors.primary }]}>
-        {isChecked && <Checkbox value color={colors.primary} />}
+        {isChecked && <Checkbox value color={colors.primary} style={styles.check} />}
       </View>
-    </Touchable>
+      <Touchable
+        role="checkbox"
+        aria-label={label}
+        aria-checked={isChecked}
+        onPress={onPress}
+        style={StyleSheet.absoluteFill}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  target: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
-  box: { width: 24, height: 24, borderWidth: 2, borderRadius: 8, overflow: 'hidden', pointerEvents: 'none' },
+  container: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  box: { width: 24, height: 24, borderWidth: 2, borderRadius: 8, overflow: 'hidden' },
+  check: { width: 20, height: 20 },
 });
