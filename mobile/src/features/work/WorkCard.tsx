@@ -1,12 +1,15 @@
 import { router } from 'expo-router';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { showToast } from '@/components/feedback/toast';
 import { Button } from '@/components/ui/Button';
-import { ListCard } from '@/components/ui/Card';
+import { Card } from '@/components/ui/Card';
 import { KindTile } from '@/components/ui/IconTile';
-import { ListRow } from '@/components/ui/ListRow';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
 import { useFormatter } from '@/contexts/FormatterContext';
 import { useServices } from '@/contexts/RuntimeContext';
 import { finishWithUndo, openSession, startOrExplain } from '@/features/timers/sessionActions';
@@ -47,21 +50,49 @@ export function WorkCard() {
 
   if (!hasRecentWork) return null;
   return (
-    <ListCard testID="work-card">
-      <ListRow
-        leading={<KindTile kind="work" isFilled={activeKey !== undefined} />}
-        title={t('work.todayTotal', { duration: formatDuration(todayMs / MINUTE_MS) })}
-        description={t('work.weekTotal', { duration: formatDuration(weekMs / MINUTE_MS) })}
+    <Card testID="work-card" style={styles.card}>
+      <Touchable
         onPress={() => (activeKey ? openSession(activeKey) : router.push('/activity/work'))}
-        trailing={
-          <Button
-            size="small"
-            variant={activeKey ? 'primary' : 'secondary'}
-            label={t(activeKey ? 'work.checkOut' : 'work.checkIn')}
-            onPress={activeKey ? () => dispatch(finishWithUndo(activeKey)) : checkIn}
-          />
-        }
+        style={styles.totals}
+      >
+        <KindTile kind="work" isFilled={activeKey !== undefined} />
+        <View style={styles.texts}>
+          <Text variant="bodyStrong">
+            {t('work.todayTotal', { duration: formatDuration(todayMs / MINUTE_MS) })}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {t('work.weekTotal', { duration: formatDuration(weekMs / MINUTE_MS) })}
+          </Text>
+        </View>
+      </Touchable>
+      <Button
+        size="small"
+        variant={activeKey ? 'primary' : 'secondary'}
+        label={t(activeKey ? 'work.checkOut' : 'work.checkIn')}
+        onPress={activeKey ? () => dispatch(finishWithUndo(activeKey)) : checkIn}
+        style={styles.button}
       />
-    </ListCard>
+    </Card>
   );
 }
+
+// The button moves to a full-width line of its own when the totals need the width.
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    paddingVertical: SPACING.gap,
+    gap: SPACING.sm,
+  },
+  totals: {
+    flexGrow: 100,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.gap,
+    minHeight: MIN_TOUCH_SIZE,
+  },
+  texts: { flexShrink: 1 },
+  button: { flexGrow: 1 },
+});
