@@ -39,14 +39,14 @@ export async function listServerTitles(email: string): Promise<string[]> {
 
 /** From a tab screen. */
 export async function openAccount(page: Page): Promise<void> {
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await page.getByTestId('tab-settings').click();
   await page.getByTestId('account-row').click();
 }
 
 /** From the account screen. */
 export async function openWheel(page: Page): Promise<void> {
   await pressButton(page, 'Back');
-  await page.getByRole('tab', { name: 'Today' }).click();
+  await page.getByTestId('tab-index').click();
 }
 
 export async function requestCode(page: Page, email: string, texts: Translations = en): Promise<void> {
