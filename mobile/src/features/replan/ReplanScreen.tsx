@@ -5,12 +5,13 @@ import { EmptyState } from '@/components/feedback/EmptyState';
 import { commitWithUndo } from '@/components/feedback/toast';
 import { Button } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/Card';
-import { CheckMark } from '@/components/ui/CheckMark';
+import { Icon } from '@/components/ui/Icon';
 import { KindTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { StackHeader } from '@/components/ui/StackHeader';
+import { Touchable } from '@/components/ui/Touchable';
 import { useFormatter } from '@/contexts/FormatterContext';
 import { useDayPlan } from '@/features/items/hooks';
 import { usePlanningContext } from '@/features/quickText/usePlanningContext';
@@ -73,16 +74,22 @@ export function ReplanScreen() {
 
   function renderRow(row: ReplanRow) {
     const { key, title, kind } = row.entry.occurrence;
+    const isMovable = !fixedKeys.includes(key);
     return (
-      <ListRow
-        key={key}
-        leading={<KindTile kind={kind} />}
-        title={title}
-        description={describeRow(row)}
-        trailing={
-          <CheckMark label={title} isChecked={!fixedKeys.includes(key)} onPress={() => toggleFixed(key)} />
-        }
-      />
+      <Touchable key={key} role="checkbox" aria-checked={isMovable} onPress={() => toggleFixed(key)}>
+        <ListRow
+          leading={<KindTile kind={kind} />}
+          title={title}
+          description={describeRow(row)}
+          trailing={
+            <Icon
+              name={isMovable ? 'checkmark-circle' : 'ellipse-outline'}
+              size={26}
+              color={isMovable ? 'primary' : 'textSecondary'}
+            />
+          }
+        />
+      </Touchable>
     );
   }
 
