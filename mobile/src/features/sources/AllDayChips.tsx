@@ -31,7 +31,7 @@ function EntryChip({ entry }: { entry: ImportedEntry }) {
     <Touchable testID="day-chip" onPress={() => router.push(href)} style={styles.target}>
       <View style={[styles.chip, { backgroundColor: addAlpha(colors[color]) }]}>
         <Icon name={icon} size={14} color={color} />
-        <Text variant="label" numberOfLines={1} style={styles.title}>
+        <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.5} style={styles.title}>
           {title}
         </Text>
         {stateLabel !== null && (

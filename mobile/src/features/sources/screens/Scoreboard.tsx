@@ -18,7 +18,13 @@ function ClubColumn({ name, color }: { name: string; color: ColorName }) {
   return (
     <View style={styles.club}>
       <IconTile icon="shield" color={color} size={TILE_SIZE} />
-      <Text variant="bodyStrong" isCentered>
+      <Text
+        variant="bodyStrong"
+        isCentered
+        numberOfLines={2}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.3}
+      >
         {name}
       </Text>
     </View>

@@ -23,5 +23,5 @@ test('pulling down requests a source again and shows its error', async () => {
   await act(async () => fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh'));
 
   expect(countRequests()).toBe(initialCount + 1);
-  expect(screen.getByText('No connection to this source.')).toBeOnTheScreen();
+  expect(screen.getByText('No connection.')).toBeOnTheScreen();
 });
