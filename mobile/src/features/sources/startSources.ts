@@ -51,7 +51,7 @@ export function startSources(runtime: Runtime): void {
     refreshIfDue();
   }
 
-  async function start(): Promise<void> {
+  async function startRefreshing(): Promise<void> {
     await runtime.waitUntilReady();
     await openSourceCache(runtime);
     store.dispatch(evictRemovedSources());
@@ -69,5 +69,5 @@ export function startSources(runtime: Runtime): void {
     refreshIfDue();
   }
 
-  void start();
+  void startRefreshing();
 }
