@@ -67,6 +67,8 @@ defineAccountScreen('restoring', async (page, texts) => {
 defineScreen('account-backing-up', {
   path: '/account',
   data: 'years',
+  // In the server's past, so that no record is restamped.
+  now: '2025-01-13T14:40',
   async prepare(page, texts) {
     let pushCount = 0;
     // The eleventh batch never arrives.

@@ -77,5 +77,12 @@ const styles = StyleSheet.create({
   },
   caret: { position: 'absolute', width: 2, height: 24, borderRadius: 1 },
   // iOS sends no touches to a view with an opacity of 0.01 or less.
-  input: { ...StyleSheet.absoluteFill, opacity: 0.02, color: 'transparent', fontSize: 1 },
+  input: {
+    ...StyleSheet.absoluteFill,
+    opacity: 0.02,
+    color: 'transparent',
+    fontSize: 1,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
 });

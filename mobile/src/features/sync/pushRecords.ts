@@ -72,15 +72,16 @@ function applyPushReply(
 /** Pushes `queue` in batches and returns the number of restamped records. */
 async function pushQueue(run: SyncRun, queue: StoredRecord[], restampedKeys: Set<string>): Promise<number> {
   let restampedCount = 0;
-  for (let recordCount = 0; recordCount < queue.length;) {
-    const candidates = queue.slice(recordCount, recordCount + MAX_BATCH_SIZE);
+  for (let sentCount = 0; sentCount < queue.length;) {
+    const candidates = queue.slice(sentCount, sentCount + MAX_BATCH_SIZE);
     const records = await buildBatch(run, candidates);
     const reply = await sendSyncRequest(run, (options) =>
       run.api.POST('/sync', { ...options, body: { records } }),
     );
     restampedCount += applyPushReply(run, candidates.slice(0, records.length), reply, restampedKeys);
-    recordCount += records.length;
+    sentCount += records.length;
     if (records.length < queue.length) {
+      const recordCount = sentCount - restampedCount;
       const progress = { direction: 'push', recordCount, totalCount: queue.length } as const;
       run.dispatch(syncStateChanged({ hasFailed: false, progress }));
     }
