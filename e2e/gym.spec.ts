@@ -1,4 +1,4 @@
-import { expect, test, type Page } from '@playwright/test';
+import { expect, test, type Locator, type Page } from '@playwright/test';
 
 import { de } from '@/locales/de';
 import { en } from '@/locales/en';
@@ -34,6 +34,12 @@ async function selectExercises(page: Page, ...names: string[]) {
     await page.getByRole('textbox', { name: 'Search exercises' }).fill(name);
     await findOption(page, name).click();
   }
+}
+
+/** Unlike `fill`, this passes through every prefix of `text`. */
+async function retypeText(field: Locator, text: string) {
+  await field.clear();
+  await field.pressSequentially(text);
 }
 
 async function logSet(page: Page, exerciseId: string, set: string, weight: string, reps: string) {
@@ -96,7 +102,7 @@ test('a workout is logged, summarised, saved as a template and repeated from a p
   await pressButton(page, new RegExp(`^${en.items.template}`));
   await page.getByRole('radio', { name: 'Upper body' }).click();
   await pressButton(page, 'Save');
-  await pressButton(page, 'Start now');
+  await pressButton(page, 'Start Evening lift');
   await expect(findExercise(page, 'bench-press')).toContainText('60 × 10');
   await expect(findField(page, 'one-arm-dumbbell-row', 'Weight in kg, Set 1 right')).toHaveValue('20');
   await logSet(page, 'bench-press', 'Set 1', '62.5', '10');
@@ -148,9 +154,7 @@ for (const [language, texts, query, name] of [
 
     for (const [index, weight] of ['65,5', '65.5'].entries()) {
       const row = page.getByTestId('set-row').nth(index);
-      await row.getByRole('textbox').first().click();
-      await page.keyboard.press('ControlOrMeta+A');
-      await page.keyboard.type(weight);
+      await retypeText(row.getByRole('textbox').first(), weight);
       await row.getByRole('textbox').last().fill('1');
       await row.getByRole('checkbox').click();
     }
@@ -161,7 +165,7 @@ for (const [language, texts, query, name] of [
 
 test('an invalid weight is explained, blocks the set and changes no other set', async ({ page }) => {
   await startDemoTemplate(page);
-  await findField(page, 'overhead-press', 'Weight in kg, Set 1').pressSequentially('000');
+  await retypeText(findField(page, 'overhead-press', 'Weight in kg, Set 1'), '6500');
 
   await findCheck(page, 'overhead-press', 'Set 1').click();
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
@@ -8,6 +8,10 @@ import { SPACING } from '@/constants/theme';
 
 import { MUSCLES, type Muscle } from '../catalog/exerciseCatalog';
 import { MuscleMap } from '../MuscleMap';
+
+const MAX_MAP_HEIGHT = 240;
+/** Leaves room for results on a small phone. */
+const MAP_HEIGHT_RATIO = 0.28;
 
 interface MuscleFilterProps {
   muscle: Muscle | null;
@@ -18,13 +22,14 @@ interface MuscleFilterProps {
 /** The chips do what the map does, for screen readers and for muscles too small to tap. */
 export function MuscleFilter({ muscle, isMapVisible, onChange }: MuscleFilterProps) {
   const { t } = useTranslation();
+  const windowHeight = useWindowDimensions().height;
   const toggleMuscle = (pressedMuscle: Muscle) => onChange(pressedMuscle === muscle ? null : pressedMuscle);
   return (
     <View style={styles.filter}>
       {isMapVisible && (
         <Card style={styles.card}>
           <MuscleMap
-            height={240}
+            height={Math.min(MAX_MAP_HEIGHT, windowHeight * MAP_HEIGHT_RATIO)}
             setCountByMuscle={new Map(muscle ? [[muscle, 1]] : [])}
             onMusclePress={toggleMuscle}
           />
