@@ -31,7 +31,7 @@ export class Recordings {
   constructor(private readonly runtime: Runtime) {}
 
   /** Records `fixes`, follows the timers, and returns those that this phone records. */
-  async update(fixes: TrackPoint[]): Promise<ActiveTimer[]> {
+  async updateRecorders(fixes: TrackPoint[]): Promise<ActiveTimer[]> {
     if (this.recordingByKey.size === 0 && listTrackTimers(this.getRecords()).length === 0) return [];
     await this.runtime.waitForHistory();
     this.createSessions();
@@ -57,7 +57,7 @@ export class Recordings {
       await this.recalculateSession(key);
       hasClosedRecording = true;
     }
-    return hasClosedRecording ? this.update([]) : this.listOwnTimers();
+    return hasClosedRecording ? this.updateRecorders([]) : this.listOwnTimers();
   }
 
   /** Sets a finished session's figures from all its saved points within its actual times. */

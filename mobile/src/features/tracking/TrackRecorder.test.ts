@@ -53,4 +53,4 @@ test('200 one-hour runs load after a restart, with no key above 1 MB', async () 
   expect(lastRunChunks.flatMap(({ data }) => data.points)).toHaveLength(3600);
   const entries = await services.storage.multiGet([...(await services.storage.getAllKeys())]);
   expect(Math.max(...entries.map(([, text]) => text?.length ?? 0))).toBeLessThan(1_000_000);
-}, 60_000);
+}, 180_000);

@@ -66,7 +66,7 @@ export function startTracking(runtime: Runtime): void {
   }
 
   async function updateTracking(fixes: TrackPoint[] = []): Promise<void> {
-    const timers = await recordings.update(fixes);
+    const timers = await recordings.updateRecorders(fixes);
     const status = getGpsStatus();
     if (timers.some((timer) => needsReceiver(timer, services.clock.getNow()))) {
       if (status === 'off' || status === 'unknown')
