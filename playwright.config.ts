@@ -14,7 +14,8 @@ export default defineConfig({
     timezoneId: 'Europe/Berlin',
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: getChromiumPath() },
+    // Without a graphics card, software compositing is much cheaper than an emulated GPU.
+    launchOptions: { executablePath: getChromiumPath(), args: ['--disable-gpu'] },
   },
   projects: [
     { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' },
