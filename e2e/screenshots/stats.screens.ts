@@ -24,7 +24,8 @@ async function openStatsWithOneEntry(page: Page, texts: Translations): Promise<v
 }
 
 function selectUnit(unit: keyof Translations['stats']['units']) {
-  return (page: Page, texts: Translations) => page.getByRole('radio', { name: texts.stats.units[unit] }).click();
+  return (page: Page, texts: Translations) =>
+    page.getByRole('radio', { name: texts.stats.units[unit] }).click();
 }
 
 defineScreen('stats', { path: '/stats', height: 1500 });
@@ -35,7 +36,8 @@ defineScreen('stats-years', { path: '/stats', data: 'years', height: 1300, prepa
 defineScreen('review', { path: '/review/2027-01-11', height: 1000 });
 defineScreen('review-empty', { path: '/review/2027-01-11', data: 'empty' });
 
-for (const kind of ACTIVITY_KINDS) defineScreen(`activity-${kind}`, { path: `/activity/${kind}`, height: 1400 });
+for (const kind of ACTIVITY_KINDS)
+  defineScreen(`activity-${kind}`, { path: `/activity/${kind}`, height: 1400 });
 defineScreen('activity-muscles', { path: '/activity/gym', now: '2027-01-11T20:00', height: 1000 });
 defineScreen('activity-empty', { path: '/activity/run', data: 'empty' });
 defineScreen('activity-years', { path: '/activity/run', data: 'years', prepare: selectUnit('all') });

@@ -3,28 +3,28 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
-import { SPACING } from '@/constants/theme';
+import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
 
 interface PeriodStepperProps {
-  caption: string;
+  caption?: string;
   title: string;
-  titleVariant?: 'headline' | 'display';
   canStepBack: boolean;
   canStepForward: boolean;
   onStep: (direction: -1 | 1) => void;
 }
 
 /** A chart card's heading, with arrows to the adjacent periods. */
-export function PeriodStepper(props: PeriodStepperProps) {
-  const { caption, title, titleVariant = 'headline', canStepBack, canStepForward, onStep } = props;
+export function PeriodStepper({ caption, title, canStepBack, canStepForward, onStep }: PeriodStepperProps) {
   const { t } = useTranslation();
   return (
     <View style={styles.row}>
       <View accessible aria-live="polite" style={styles.texts}>
-        <Text variant="caption" color="textSecondary">
-          {caption}
-        </Text>
-        <Text variant={titleVariant}>{title}</Text>
+        {caption !== undefined && (
+          <Text variant="caption" color="textSecondary">
+            {caption}
+          </Text>
+        )}
+        <Text variant="headline">{title}</Text>
       </View>
       {(canStepBack || canStepForward) && (
         <View style={styles.arrows}>
@@ -49,7 +49,7 @@ export function PeriodStepper(props: PeriodStepperProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center', minHeight: MIN_TOUCH_SIZE },
   texts: { flex: 1 },
   arrows: { flexDirection: 'row', marginRight: -SPACING.gap },
 });

@@ -1,8 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Card, Divider } from '@/components/ui/Card';
 import { MetricRow } from '@/components/ui/MetricRow';
+import { Text } from '@/components/ui/Text';
+import { SPACING } from '@/constants/theme';
 import { useFormatter } from '@/contexts/FormatterContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useToday } from '@/hooks/useNow';
@@ -56,17 +59,22 @@ export function TrendCard({ kind, selection, buckets }: TrendCardProps) {
   }
 
   return (
-    <Card testID="trend-card">
-      <PeriodStepper
-        caption={
-          selectedBucket ? getBucketLabels(period.unit, selectedBucket.fromDate, formatter).name : periodName
-        }
-        title={formatMeasure(measure, getMeasureValue(measure, totals), formatter)}
-        titleVariant="display"
-        canStepBack={canStepBack}
-        canStepForward={canStepForward}
-        onStep={stepPeriod}
-      />
+    <Card testID="trend-card" style={styles.card}>
+      <View>
+        <PeriodStepper
+          title={
+            selectedBucket
+              ? getBucketLabels(period.unit, selectedBucket.fromDate, formatter).name
+              : periodName
+          }
+          canStepBack={canStepBack}
+          canStepForward={canStepForward}
+          onStep={stepPeriod}
+        />
+        <Text variant="display" color={`${kind}Text`}>
+          {formatMeasure(measure, getMeasureValue(measure, totals), formatter)}
+        </Text>
+      </View>
       <TotalsChart
         title={periodName}
         measure={measure}
@@ -78,7 +86,7 @@ export function TrendCard({ kind, selection, buckets }: TrendCardProps) {
       <Divider />
       <MetricRow
         metrics={[
-          // The figure in the title is not repeated.
+          // The large figure is not repeated.
           ...(measure === 'done' || measure === 'workouts' ? [] : [doneMetric]),
           ...(measure === 'hours' ? [] : [timeMetric]),
           bestMetric,
@@ -87,3 +95,5 @@ export function TrendCard({ kind, selection, buckets }: TrendCardProps) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ card: { paddingTop: SPACING.xs } });

@@ -25,6 +25,9 @@ import { PeriodStepper } from '../PeriodStepper';
 import { reviewDay, type DayReview } from './dayReview';
 import { PLANNED_RING_OPACITY, ReviewWheel } from './ReviewWheel';
 
+/** A longer duration does not fit the wheel's centre at the title size. */
+const MAX_TITLE_LENGTH = 10;
+
 function DifferenceList({ review: { differences, plannedMs, actualMs } }: { review: DayReview }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
@@ -66,14 +69,19 @@ function ReviewContent({ date }: { date: LocalDate }) {
   const nowMs = useNow();
   const review = useMemo(() => reviewDay(records, date, nowMs), [records, date, nowMs]);
   const { plannedMs, actualMs, estimatedCount } = review;
+  const actualText = formatTotalTime(actualMs, formatter);
   return (
     <>
       <ReviewWheel
         review={review}
         label={`${t('stats.comparison')}: ${describeComparison(plannedMs, actualMs, formatter)}`}
       >
-        <Text variant="title" isCentered maxFontSizeMultiplier={1}>
-          {formatTotalTime(actualMs, formatter)}
+        <Text
+          variant={actualText.length > MAX_TITLE_LENGTH ? 'headline' : 'title'}
+          isCentered
+          maxFontSizeMultiplier={1}
+        >
+          {actualText}
         </Text>
         <Text variant="caption" color="textSecondary" isCentered maxFontSizeMultiplier={1.2}>
           {t('stats.review.ofPlanned', { duration: formatTotalTime(plannedMs, formatter) })}
