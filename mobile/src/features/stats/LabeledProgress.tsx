@@ -33,6 +33,6 @@ export function LabeledProgress({ label, value, progress, color }: LabeledProgre
 
 const styles = StyleSheet.create({
   container: { gap: SPACING.sm },
-  texts: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.gap },
-  label: { flex: 1 },
+  texts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACING.gap },
+  label: { flexGrow: 1, flexShrink: 1 },
 });

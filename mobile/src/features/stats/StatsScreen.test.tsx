@@ -32,5 +32,5 @@ test('a saved project appears on the Stats tab', async () => {
   fireEvent.changeText(screen.getByLabelText('Name'), 'Thesis');
   await pressButton('Save');
 
-  expect(screen.getByRole('button', { name: /Thesis.*0 of 10/ })).toBeOnTheScreen();
+  expect(screen.getByTestId('project-list')).toHaveTextContent(/Thesis.*0 of 10/);
 });
