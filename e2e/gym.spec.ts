@@ -108,7 +108,7 @@ test('a workout is logged, summarised, saved as a template and repeated from a p
   await logSet(page, 'bench-press', 'Set 1', '62.5', '10');
   await pressButton(page, 'Finish');
   await pressButton(page, 'Tick off all');
-  await expect(page.getByTestId('personal-records')).toContainText('Heaviest weight62.5 kg');
+  await expect(page.getByTestId('personal-records')).toContainText('Heaviest weight: 62.5 kg');
   await expect(page.getByTestId('workout-totals')).toContainText('1,025 kg');
 });
 

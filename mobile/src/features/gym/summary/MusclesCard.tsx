@@ -19,13 +19,13 @@ export function MusclesCard({ setCountByMuscle }: { setCountByMuscle: SetCountBy
       <MuscleMap setCountByMuscle={setCountByMuscle} />
       {[...setCountByMuscle].map(([muscle, setCount]) => (
         <View key={muscle} style={styles.row}>
-          <Text variant="label" style={styles.name}>
+          <Text variant="label" maxFontSizeMultiplier={1.3} style={styles.name}>
             {t(`gym.muscles.${muscle}`)}
           </Text>
           <View style={styles.bar}>
             <ProgressBar color="gym" label={t(`gym.muscles.${muscle}`)} progress={setCount / maxCount} />
           </View>
-          <Text variant="caption" color="textSecondary" style={styles.count}>
+          <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3} style={styles.count}>
             {t('gym.summary.muscleSets', { count: setCount, value: formatNumber(setCount, 1) })}
           </Text>
         </View>

@@ -3,12 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { Button } from '@/components/ui/Button';
-import { ListCard } from '@/components/ui/Card';
-import { IconTile } from '@/components/ui/IconTile';
-import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { SectionTitle } from '@/components/ui/SectionTitle';
-import { Text } from '@/components/ui/Text';
 import { useFormatter } from '@/contexts/FormatterContext';
 import { getActualSpan } from '@/features/items/occurrence';
 import type { OccurrenceScreenProps } from '@/features/items/OccurrenceRoute';
@@ -17,8 +13,6 @@ import { useToday } from '@/hooks/useNow';
 import { useRecords } from '@/hooks/useStore';
 import { getLocalDate } from '@/lib/time/localDate';
 
-import { getExercise } from '../exercises';
-import { formatRecordValue } from '../labels';
 import { listNewRecords } from '../personalRecords';
 import { SaveTemplateSheet } from '../templates/SaveTemplateSheet';
 import { flattenWorkout, groupSets, isCompleted } from '../workout';
@@ -26,6 +20,7 @@ import { countSetsByMuscle, listCompletedSets } from '../workoutMetrics';
 import { getEarlierHistory, getTemplateId, getWorkout } from '../workoutSession';
 import { LoggedGroupCard } from './LoggedGroupCard';
 import { MusclesCard } from './MusclesCard';
+import { RecordsCard } from './RecordsCard';
 import { TotalsCard } from './TotalsCard';
 
 export function WorkoutSummaryScreen({ occurrence, onEdit }: OccurrenceScreenProps & { onEdit: () => void }) {
@@ -62,17 +57,7 @@ export function WorkoutSummaryScreen({ occurrence, onEdit }: OccurrenceScreenPro
       {newRecords.length > 0 && (
         <>
           <SectionTitle title={t('gym.records.title')} />
-          <ListCard testID="personal-records">
-            {newRecords.map((record) => (
-              <ListRow
-                key={`${record.set.id}-${record.metric}`}
-                leading={<IconTile icon="trophy" color="reading" />}
-                title={getExercise(records, record.set.exerciseId).name}
-                description={t(`gym.records.${record.metric}`)}
-                trailing={<Text variant="bodyStrong">{formatRecordValue(record, formatter)}</Text>}
-              />
-            ))}
-          </ListCard>
+          <RecordsCard newRecords={newRecords} />
         </>
       )}
       {setCountByMuscle.size > 0 && (
