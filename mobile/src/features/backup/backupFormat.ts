@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { createTimeSlicer } from '@/features/sources/ics/timeSlicer';
+import { createTimeSlicer } from '@/lib/timeSlicer';
 import { definitions, getDataSchema } from '@/lib/records/schemas';
 import { COLLECTIONS, type Collection, type StoredRecord } from '@/lib/records/types';
 import { toIsoInstant } from '@/lib/time/localDate';

@@ -1,4 +1,4 @@
-import { createTimeSlicer } from '@/features/sources/ics/timeSlicer';
+import { createTimeSlicer } from '@/lib/timeSlicer';
 import { getShardSummary } from '@/features/stats/doneIndex';
 import { observeStore } from '@/lib/observeStore';
 import { commitChanges } from '@/lib/records/commitChanges';

@@ -1,4 +1,4 @@
-import { createTimeSlicer } from '../ics/timeSlicer';
+import { createTimeSlicer } from '@/lib/timeSlicer';
 
 const [TAB, LINE_FEED, CARRIAGE_RETURN, SPACE] = [0x09, 0x0a, 0x0d, 0x20];
 /** The phone's TextDecoder is written in JavaScript, so a large feed is decoded in blocks. */
