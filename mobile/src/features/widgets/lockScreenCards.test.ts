@@ -45,6 +45,18 @@ test('a future event is scheduled but not shown', async () => {
   });
 });
 
+test('shortly before an event, the Live Activity counts down to it and then becomes the event', async () => {
+  const runtime = await createTestRuntime({ now: '2027-01-11T09:50' });
+  runtime.commit([buildItemChange('call')]);
+  expect(buildContent(runtime)).toMatchObject({
+    activity: {
+      cards: [{ caption: 'Next · 10:00 – 10:30', clock: { endMs: toSampleMs('10:00') } }],
+      staleCards: [{ caption: '10:00 – 10:30', clock: { endMs: toSampleMs('10:30') } }],
+    },
+    staleAtMs: toSampleMs('10:00'),
+  });
+});
+
 test('an event across midnight has one card', async () => {
   const runtime = await createTestRuntime();
   runtime.commit([buildItemChange('party', { startTime: '23:00', durationMin: 180 })]);

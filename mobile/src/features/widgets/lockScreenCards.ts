@@ -24,7 +24,7 @@ function describeOccurrence(occurrence: Occurrence) {
   };
 }
 
-function buildCountdown({ startMs, endMs }: TimeSpan) {
+export function buildCountdown({ startMs, endMs }: TimeSpan) {
   return {
     clock: { type: 'countdown', startMs, endMs },
     visibleFromMs: startMs,

@@ -5,15 +5,18 @@ import { getLocalDate, getMinuteOfDay, MINUTE_MS } from '@/lib/time/localDate';
 import type { LockScreenContent } from '@/services/lockScreen';
 import type { WidgetContent } from '@/services/widgets';
 
-import { getNextCardChangeMs, listVisibleCards } from './lockScreenCards';
+import { buildCountdown, getNextCardChangeMs, listVisibleCards } from './lockScreenCards';
 import { getThemedColor } from './themedColor';
-import type { WidgetEntry, WidgetFrame, WidgetSnapshot } from './types';
+import type { LockScreenCard, WidgetEntry, WidgetFrame, WidgetSnapshot } from './types';
 import { resolveStrokes } from './widgetArcs';
 
 /** The wheel turns in steps of at most this long. Every entry costs memory in the iOS widget extension. */
 const ROTATION_INTERVAL_MS = 30 * MINUTE_MS;
 /** The rows that fit a Live Activity's height and, twice over, its 4 kB of state. */
 const MAX_LIVE_CARD_COUNT = 2;
+
+/** iOS cannot start a Live Activity while the app is closed, so one starts this long before an event. */
+const ACTIVITY_LEAD_MS = 30 * MINUTE_MS;
 
 const THEME: WidgetEntry['theme'] = {
   background: getThemedColor('surface'),
@@ -38,7 +41,7 @@ function buildTimeline({ days, frames }: WidgetSnapshot, nowMs: number, formatte
       // After the last day, only the empty track is left to draw.
       const arcs = day?.arcs ?? days[0]?.arcs.filter(({ isTrack }) => isTrack) ?? [];
       const strokes = resolveStrokes(arcs, minuteOfDay);
-      const dateLabel = day ? formatter.formatDate(getLocalDate(startMs)) : '';
+      const dateLabel = day ? formatter.formatDate(getLocalDate(startMs), 'dayMonth') : '';
       return { ...frame, startMs, minuteOfDay, dateLabel, strokes, theme: THEME };
     }),
   );
@@ -69,12 +72,21 @@ export function buildWidgetContent(
   return { timeline: buildTimeline(snapshot, nowMs, formatter), buildWheelSvg };
 }
 
+/** A countdown to the start of the next event, if that is near. */
+function listLeadInCards(cards: LockScreenCard[], nowMs: number, label: string): LockScreenCard[] {
+  const card = cards.find(({ visibleFromMs }) => visibleFromMs > nowMs);
+  if (!card || card.visibleFromMs - nowMs > ACTIVITY_LEAD_MS) return [];
+  const span = { startMs: card.visibleFromMs - ACTIVITY_LEAD_MS, endMs: card.visibleFromMs };
+  return [{ ...card, ...buildCountdown(span), caption: `${label} · ${card.caption}` }];
+}
+
 export function buildLockScreenContent(
   { lockScreenCards: cards, labels }: WidgetSnapshot,
   nowMs: number,
 ): LockScreenContent {
   const listLiveCards = (atMs: number) => listVisibleCards(cards, atMs).slice(0, MAX_LIVE_CARD_COUNT);
-  const liveCards = listLiveCards(nowMs);
+  const currentCards = listLiveCards(nowMs);
+  const liveCards = currentCards.length > 0 ? currentCards : listLeadInCards(cards, nowMs, labels.next);
   // A Live Activity can change once by itself, when it goes stale, so spend that on a visible card's end.
   const endMs = getNextCardChangeMs(liveCards, nowMs);
   const changeMs = Number.isFinite(endMs) ? endMs : getNextCardChangeMs(cards, nowMs);

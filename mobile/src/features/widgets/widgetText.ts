@@ -22,6 +22,7 @@ export function getWidgetLabels() {
   return {
     channelName: i18n.t('widgets.channelName'),
     ended: i18n.t('widgets.ended'),
+    next: i18n.t('wheel.next'),
     watch: {
       done: i18n.t('common.done'),
       close: i18n.t('common.close'),
