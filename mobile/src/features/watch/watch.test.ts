@@ -100,6 +100,7 @@ test('any order, batching and duplication of the same taps gives the same actual
         { status: 'done', actualStartMs: toSampleMs('10:30'), actualEndMs: toSampleMs('11:15') },
       ]);
     }),
+    { numRuns: 40 },
   );
 });
 

@@ -1,5 +1,6 @@
 import { shallowEqual } from 'react-redux';
 
+import { listActiveTimers } from '@/features/timers/timerState';
 import { MINUTE_MS } from '@/lib/time/localDate';
 import type { Runtime } from '@/shell/runtime';
 
@@ -23,7 +24,7 @@ function getExpiryMs({ frames, lockScreenCards }: WidgetSnapshot, nowMs: number)
  * once, because the system stops timers there. Returns a function that publishes even an unchanged snapshot.
  */
 export function observeSnapshot(
-  { store, services, waitUntilReady }: Runtime,
+  { store, services, waitUntilReady, waitForHistory }: Runtime,
   publish: Publish,
 ): () => Promise<void> {
   const { clock, system } = services;
@@ -33,6 +34,8 @@ export function observeSnapshot(
   let isQueued = false;
 
   async function publishIfChanged(): Promise<void> {
+    // A timer's phases come from logs that may be outside the records loaded at launch.
+    if (listActiveTimers(store.getState().records).length > 0) await waitForHistory().catch(() => {});
     isQueued = false;
     const [state, nowMs] = [store.getState(), clock.getNow()];
     built = { inputs: selectSnapshotInputs(state, nowMs), atMs: nowMs, expiryMs: nowMs + RETRY_DELAY_MS };

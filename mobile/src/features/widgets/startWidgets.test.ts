@@ -1,5 +1,8 @@
 import { updateProfile } from '@/features/settings/profile';
+import { startTimer } from '@/features/timers/timerActions';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/lib/time/localDate';
+import { createRuntime } from '@/shell/runtime';
+import { createFakeServices } from '@dev/fakes/createFakeServices';
 import { buildItemChange, createTestRuntime } from '@dev/testing/createTestRuntime';
 
 import { startWidgets } from './startWidgets';
@@ -56,6 +59,19 @@ test('the lock screen follows the start and the end of an event', async () => {
   expect(lockScreen.getContent()?.activity.cards).toMatchObject([{ title: 'call' }]);
   await advanceClock(30 * MINUTE_MS);
   expect(lockScreen.getContent()?.activity.cards).toEqual([]);
+});
+
+test('a launch without a screen keeps the focus countdown on the lock screen', async () => {
+  const { commit, dispatch, database, services } = await createTestRuntime();
+  commit([buildItemChange('report', { kind: 'focus' })]);
+  dispatch(startTimer('report'));
+  await database.flush();
+  const relaunched = createFakeServices({ storage: services.storage, clock: services.clock });
+  startWidgets(createRuntime(relaunched));
+  await relaunched.widgets.requestRefresh();
+  expect(relaunched.lockScreen.getContent()?.activity.cards).toMatchObject([
+    { clock: { type: 'countdown', endMs: services.clock.getNow() + 25 * MINUTE_MS } },
+  ]);
 });
 
 test('a language change is published', async () => {

@@ -41,7 +41,12 @@ function listSnapshotDates(nowMs: number): [LocalDate, LocalDate] {
 export function selectSnapshotInputs(state: RootState, nowMs: number): unknown[] {
   const { trackChunk, trackSession, ...tables } = state.records.tables;
   const importedEntries = listSnapshotDates(nowMs).map((date) => selectImportedEntries(state, date));
-  return [...Object.values(tables), selectFormatter(state), ...importedEntries];
+  return [
+    ...Object.values(tables),
+    state.records.isHistoryLoaded,
+    selectFormatter(state),
+    ...importedEntries,
+  ];
 }
 
 export function buildWidgetSnapshot(state: RootState, nowMs: number): WidgetSnapshot {
