@@ -34,7 +34,12 @@ export function SegmentedControl<Value extends string | number>({
               isSelected && { backgroundColor: colors.surface, boxShadow: CARD_SHADOW },
             ]}
           >
-            <Text variant="bodyStrong" color={isSelected ? 'text' : 'textSecondary'} isCentered>
+            <Text
+              variant="bodyStrong"
+              color={isSelected ? 'text' : 'textSecondary'}
+              isCentered
+              maxFontSizeMultiplier={1.3}
+            >
               {option.label}
             </Text>
           </Touchable>
