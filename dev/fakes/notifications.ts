@@ -50,7 +50,7 @@ export function createFakeNotifications({ clock, storage }: FakeEnvironment): Fa
     listPresented: () => [...presentedById.values()],
     sendResponse: (notificationId, action, opensApp = true) =>
       handleResponse({ notificationId, action, opensApp }),
-    configure: async (labels) => void (fake.labels = labels),
+    registerLabels: async (labels) => void (fake.labels = labels),
     async getPermission() {
       const savedAnswer = await storage.getItem(PERMISSION_KEY);
       const status = fake.permissionStatus === 'undetermined' ? savedAnswer : fake.permissionStatus;

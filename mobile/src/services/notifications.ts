@@ -38,7 +38,7 @@ export type NotificationLabels = Record<ButtonAction | 'reminderChannel' | 'time
 
 export interface Notifications {
   /** Registers the buttons and Android's channels. Call it before anything else and after a language change. */
-  configure: (labels: NotificationLabels) => Promise<void>;
+  registerLabels: (labels: NotificationLabels) => Promise<void>;
   getPermission: () => Promise<NotificationPermission>;
   requestPermission: () => Promise<NotificationPermission>;
   listScheduledIds: () => Promise<string[]>;
@@ -54,7 +54,7 @@ export interface Notifications {
 // Only Android runs a task for a button of a closed app, so on iOS each button opens the app.
 const BUTTONS_OPEN_APP = Platform.OS === 'ios';
 
-async function configure(labels: NotificationLabels): Promise<void> {
+async function registerLabels(labels: NotificationLabels): Promise<void> {
   const buttons = BUTTON_ACTIONS.map((action) => ({
     identifier: action,
     buttonTitle: labels[action],
@@ -74,7 +74,7 @@ async function configure(labels: NotificationLabels): Promise<void> {
   await ExpoNotifications.setNotificationChannelAsync('timers', { name: labels.timerChannel, importance });
 }
 
-function schedule({ id, category, triggerMs, title, body }: LocalNotification): Promise<string> {
+function scheduleNotification({ id, category, triggerMs, title, body }: LocalNotification): Promise<string> {
   const isTimer = category === 'timer';
   return ExpoNotifications.scheduleNotificationAsync({
     identifier: id,
@@ -128,8 +128,8 @@ export function createDeviceNotifications(): Notifications {
     }),
   });
   return {
-    configure,
-    schedule,
+    registerLabels,
+    schedule: scheduleNotification,
     setResponseHandler,
     getPermission: () => ExpoNotifications.getPermissionsAsync().then(toPermission),
     requestPermission: () => ExpoNotifications.requestPermissionsAsync().then(toPermission),

@@ -37,7 +37,7 @@ export function createReconciler({ store, services, waitForHistory }: Runtime): 
   async function configureLabels(): Promise<void> {
     const { language } = i18n;
     if (language === configuredLanguage) return;
-    await notifications.configure({
+    await notifications.registerLabels({
       start: i18n.t('reminders.start'),
       done: i18n.t('common.done'),
       snooze: i18n.t('reminders.snooze'),
