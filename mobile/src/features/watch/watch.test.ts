@@ -1,9 +1,12 @@
 import fc from 'fast-check';
 
 import { getOccurrence } from '@/features/items/occurrence';
+import type { ImportedEntry } from '@/features/sources/importedEntries';
 import { finishOccurrence, pauseTimer, startTimer } from '@/features/timers/timerActions';
 import { buildReopenChanges } from '@/features/timers/timerChanges';
 import { listActiveTimers } from '@/features/timers/timerState';
+import { buildWidgetArcs } from '@/features/widgets/widgetArcs';
+import { buildWidgetSnapshot } from '@/features/widgets/widgetSnapshot';
 import {
   buildItemChange,
   createTestRuntime,
@@ -14,7 +17,7 @@ import { toSampleMs } from '@dev/testing/widgetSample';
 
 import protocolFixture from './protocolFixture.json';
 import { startWatch } from './startWatch';
-import type { WatchCommand } from './watchProtocol';
+import { buildWatchState, type WatchCommand } from './watchProtocol';
 
 function buildCommand(type: WatchCommand['type'], key: string, time: string): WatchCommand {
   return { id: `${type}-${key}-${time}`, type, key, atMs: toSampleMs(time) };
@@ -191,4 +194,18 @@ test('the state of an overfull plan fits the Data Layer’s 100 kB', async () =>
   );
   await watch.sendCommands();
   expect(Buffer.byteLength(JSON.stringify(watch.getState()))).toBeLessThan(90_000);
+});
+
+test('events of the phone’s own calendars are not sent to the watch', async () => {
+  const { phone } = await createPhone();
+  const entries = [
+    { source: { type: 'device' }, color: 'work', range: { startMinute: 600, endMinute: 660 } },
+    { source: { type: 'ics' }, color: 'work', range: { startMinute: 900, endMinute: 960 } },
+  ] as ImportedEntry[];
+  const days = [{ startMs: 0, endMs: 0, arcs: buildWidgetArcs([], entries, []) }];
+  const snapshot = { ...buildWidgetSnapshot(phone.store.getState(), toSampleMs('12:00')), days };
+  expect(buildWatchState(snapshot, []).days[0]?.arcs).toMatchObject([
+    { isTrack: true },
+    { startMinute: 902 },
+  ]);
 });

@@ -47,7 +47,10 @@ function describeResult(result: Receipt['result']): string {
 export function buildWatchState(snapshot: WidgetSnapshot, receipts: Receipt[]) {
   const { days, frames, timers, events, todos, labels } = snapshot;
   return {
-    days,
+    days: days.map((day) => ({
+      ...day,
+      arcs: day.arcs.flatMap(({ isPhoneOnly, ...arc }) => (isPhoneOnly ? [] : arc)),
+    })),
     frames: frames.map(({ url, upcoming, ...frame }) => frame),
     timers,
     events,

@@ -19,6 +19,8 @@ export interface WheelStroke extends MinuteRange {
 export interface WidgetArc extends WheelStroke {
   /** The surface draws it again, opaque, from its start to the current minute. */
   isRunning: boolean;
+  /** From the phone's own calendars, whose events must not leave it. */
+  isPhoneOnly: boolean;
 }
 
 export interface WidgetDay extends TimeSpan {

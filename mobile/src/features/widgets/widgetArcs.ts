@@ -30,6 +30,7 @@ function buildArc(range: MinuteRange, band: Band, color: ColorName): WidgetArc {
     opacity: 1,
     isTrack: false,
     isRunning: false,
+    isPhoneOnly: false,
   };
 }
 
@@ -53,13 +54,15 @@ export function buildWidgetArcs(
     buildTrack({ startMinute: 0, endMinute: MINUTES_PER_DAY }, 'surfaceMuted'),
     ...sleepRanges.map((range) => buildTrack(range, 'sleepTrack')),
     ...itemArcs,
-    ...importedEntries.flatMap(({ range, color }) => (range ? buildArc(range, RIM_BAND, color) : [])),
+    ...importedEntries.flatMap(({ range, color, source }) =>
+      range ? { ...buildArc(range, RIM_BAND, color), isPhoneOnly: source.type === 'device' } : [],
+    ),
   ].slice(0, MAX_ARC_COUNT);
 }
 
 /** The strokes at `minuteOfDay`. The watch apps repeat this rule in WheelView.swift and Wheel.kt. */
 export function resolveStrokes(arcs: WidgetArc[], minuteOfDay: number): WheelStroke[] {
-  return arcs.flatMap(({ isRunning, ...stroke }) =>
+  return arcs.flatMap(({ isRunning, isPhoneOnly, ...stroke }) =>
     isRunning && minuteOfDay > stroke.startMinute
       ? [stroke, { ...stroke, endMinute: minuteOfDay, opacity: 1 }]
       : [stroke],
