@@ -115,6 +115,27 @@ test('a calendar event opens read-only after a restart and can be copied to the 
   await expect(page.getByTestId('entry-row')).toContainText(/Design review.*14:00 – 15:30/);
 });
 
+test('British holidays default to England, which has Easter Monday', async ({ page }) => {
+  await openApp(page, { path: '/sources' });
+  await pressButton(page, /^Holidays/);
+  await pressButton(page, /^Country/);
+  await selectOption(page, 'United Kingdom');
+  await pressButton(page, 'Add holidays');
+
+  await expect(page.getByTestId('source-row')).toContainText('Public holidays · England');
+});
+
+test('a link in the description of an event opens', async ({ page }) => {
+  await addSampleCalendar(page);
+  await pressButton(page, 'Back');
+  await getAgendaRow(page, 'Design review').click();
+
+  await page.getByRole('link', { name: /meet\.example/ }).click();
+
+  const openedUrls = await page.evaluate(() => window.kadran.services.system.openedUrls);
+  expect(openedUrls).toEqual(['https://meet.example/design']);
+});
+
 test('a hidden source leaves the wheel, and a removed one leaves the list', async ({ page }) => {
   await addSampleCalendar(page);
   await page.getByRole('switch', { name: 'Team calendar' }).click();
@@ -177,7 +198,7 @@ test.describe('in Los Angeles', () => {
       const events = [{ id: 'fair', title: 'Fair', location: null, notes: null, ...times }];
       await page.evaluate((fields) => void Object.assign(window.kadran.services.calendars, fields), {
         allDayZone,
-        calendars: [{ id: 'home', title: 'Home', events }],
+        calendars: [{ id: 'home', title: 'Home', accountName: null, events }],
       });
       await page.getByRole('switch', { name: 'Show phone calendars' }).click();
       await expect(page.getByTestId('source-row')).toContainText('Updated');

@@ -15,8 +15,18 @@ function buildSampleCalendars(nowMs: number): FakeCalendars['calendars'] {
     return { id: title, title, startMs, endMs, isAllDay: false, location: null, notes: null };
   };
   return [
-    { id: 'personal', title: 'Personal', events: [buildEvent('Haircut', 0, '17:00', '17:45')] },
-    { id: 'family', title: 'Family', events: [buildEvent('Parents’ evening', 2, '18:30', '20:00')] },
+    {
+      id: 'personal',
+      title: 'Personal',
+      accountName: 'iCloud',
+      events: [buildEvent('Haircut', 0, '17:00', '17:45')],
+    },
+    {
+      id: 'family',
+      title: 'Family',
+      accountName: 'iCloud',
+      events: [buildEvent('Parents’ evening', 2, '18:30', '20:00')],
+    },
   ];
 }
 
@@ -27,7 +37,8 @@ export function createFakeCalendars({ clock }: FakeEnvironment): FakeCalendars {
     calendars: buildSampleCalendars(clock.getNow()),
     hasPermission: async () => fake.isPermissionGranted,
     requestPermission: async () => fake.isPermissionGranted,
-    listCalendars: async () => fake.calendars.map(({ id, title }) => ({ id, title })),
+    listCalendars: async () =>
+      fake.calendars.map(({ id, title, accountName }) => ({ id, title, accountName })),
     async listEvents(calendarId, rangeStart, rangeEnd) {
       const events = fake.calendars.find(({ id }) => id === calendarId)?.events ?? [];
       return events.filter(

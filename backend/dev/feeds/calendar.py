@@ -21,7 +21,7 @@ def build_sample_calendar(today: date) -> str:
             f"DTSTART:{format_day(0)}T140000",
             f"DTEND:{format_day(0)}T153000",
             "LOCATION:Room 4",
-            "DESCRIPTION:Bring the latest sketches.",
+            "DESCRIPTION:Bring the latest sketches. Join at https://meet.example/design",
         ],
         ["SUMMARY:Choir practice", f"DTSTART:{format_day(1)}T190000", "DURATION:PT2H", "RRULE:FREQ=WEEKLY"],
         ["SUMMARY:Offsite", f"DTSTART;VALUE=DATE:{format_day(3)}", f"DTEND;VALUE=DATE:{format_day(5)}"],

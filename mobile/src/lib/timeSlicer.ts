@@ -12,3 +12,17 @@ export function createTimeSlicer() {
     },
   };
 }
+
+/** Like `items.map(transform)`, but yields to the event loop between time slices. */
+export async function mapInTimeSlices<Item, Result>(
+  items: readonly Item[],
+  transform: (item: Item) => Result,
+): Promise<Result[]> {
+  const timeSlicer = createTimeSlicer();
+  const results: Result[] = [];
+  for (const item of items) {
+    results.push(transform(item));
+    if (timeSlicer.isSliceExpired()) await timeSlicer.yieldToEventLoop();
+  }
+  return results;
+}

@@ -8,9 +8,13 @@ import {
 } from 'expo-calendar';
 import { Platform } from 'react-native';
 
+import { mapInTimeSlices } from '@/lib/timeSlicer';
+
 export interface PhoneCalendar {
   id: string;
-  title: string;
+  /** Android allows a calendar without a title. */
+  title: string | null;
+  accountName: string | null;
 }
 
 export interface PhoneEvent {
@@ -33,7 +37,21 @@ export interface Calendars {
   listEvents: (calendarId: string, rangeStart: Date, rangeEnd: Date) => Promise<PhoneEvent[]>;
 }
 
+async function readEvents(calendarId: string, rangeStart: Date, rangeEnd: Date): Promise<PhoneEvent[]> {
+  const nativeEvents = await listEvents([calendarId], rangeStart, rangeEnd);
+  // Each property of a native event is a synchronous native call.
+  const events = await mapInTimeSlices(nativeEvents, (event): PhoneEvent[] => {
+    // For the id of a deleted calendar, iOS returns the events of all calendars.
+    if (event.calendarId !== calendarId || event.status === EventStatus.CANCELED) return [];
+    const { id, title, startDate, endDate, allDay, location, notes } = event;
+    const [startMs, endMs] = [new Date(startDate).getTime(), new Date(endDate).getTime()];
+    return [{ id, title, startMs, endMs, isAllDay: allDay, location, notes }];
+  });
+  return events.flat();
+}
+
 export function createDeviceCalendars(): Calendars {
+  let previousRead: Promise<unknown> = Promise.resolve();
   return {
     allDayZone: Platform.OS === 'android' ? 'utc' : 'local',
     hasPermission: async () => (await getCalendarPermissions()).granted,
@@ -41,21 +59,15 @@ export function createDeviceCalendars(): Calendars {
     async listCalendars() {
       const calendars = await getCalendars(EntityTypes.EVENT);
       // On Android, listEvents returns nothing for a calendar that is hidden in the system's calendar app.
-      return calendars.filter(({ isVisible }) => isVisible !== false).map(({ id, title }) => ({ id, title }));
+      return calendars
+        .filter(({ isVisible }) => isVisible !== false)
+        .map(({ id, title, source }) => ({ id, title, accountName: source?.name ?? null }));
     },
-    async listEvents(calendarId, rangeStart, rangeEnd) {
-      const events = await listEvents([calendarId], rangeStart, rangeEnd);
-      return events
-        .filter(({ status }) => status !== EventStatus.CANCELED)
-        .map(({ id, title, startDate, endDate, allDay, location, notes }) => ({
-          id,
-          title,
-          startMs: new Date(startDate).getTime(),
-          endMs: new Date(endDate).getTime(),
-          isAllDay: allDay,
-          location,
-          notes,
-        }));
+    listEvents(calendarId, rangeStart, rangeEnd) {
+      // Reads are sequential: on Android, concurrent queries share a date formatter that is not thread-safe.
+      const read = previousRead.then(() => readEvents(calendarId, rangeStart, rangeEnd));
+      previousRead = read.catch(() => undefined);
+      return read;
     },
   };
 }

@@ -148,6 +148,10 @@ describe('cache', () => {
     `DESCRIPTION:${'€'.repeat(5000)}`,
   );
 
+  const LARGE_EVENTS = Array.from({ length: 400 }, (_, index) =>
+    createEvent(`UID:${index}`, 'DTSTART:20270112T090000Z', `DESCRIPTION:${index}${'€'.repeat(5000)}`),
+  );
+
   async function readStoredEvents({ database, services }: Awaited<ReturnType<typeof subscribeToFeed>>) {
     await database.flush();
     const keys = (await services.storage.getAllKeys()).filter((key) => key.includes('sourceEvents'));
@@ -155,7 +159,7 @@ describe('cache', () => {
   }
 
   test('a large feed survives an offline restart, with no stored value above 1 MB', async () => {
-    const runtime = await restartOffline(await subscribeToFeed(LARGE_SERIES));
+    const runtime = await restartOffline(await subscribeToFeed(...LARGE_EVENTS, LARGE_SERIES));
 
     const sizes = (await readStoredEvents(runtime)).map(({ text }) => new TextEncoder().encode(text).length);
     expect(sizes.length).toBeGreaterThan(1);
@@ -163,8 +167,18 @@ describe('cache', () => {
     expect(runtime.listTitles('2028-01-31')).toEqual(['Daily']);
   });
 
+  test('the description of a series is stored once and restored for each occurrence', async () => {
+    const runtime = await restartOffline(await subscribeToFeed(MEETING, LARGE_SERIES));
+
+    expect(JSON.stringify(await readStoredEvents(runtime)).match(/€+/g)).toHaveLength(1);
+    expect(runtime.listEntries('2027-01-11').map(({ event }) => event.description)).toEqual([
+      `${'€'.repeat(2000)}…`,
+      null,
+    ]);
+  });
+
   test('removing a source erases its stored events', async () => {
-    const runtime = await restartOffline(await subscribeToFeed(LARGE_SERIES));
+    const runtime = await restartOffline(await subscribeToFeed(...LARGE_EVENTS));
 
     runtime.dispatch(removeSource(SOURCE_ID));
 

@@ -16,3 +16,11 @@ export function formatDescription(description: string): string {
     .replace(/&(amp|lt|gt|quot|#39|nbsp);/g, (entity, name: string) => ENTITIES[name] ?? entity)
     .trim();
 }
+
+/** Excludes the punctuation after a link, and a link that the length limit has cut, which ends in an ellipsis. */
+const LINK_PATTERN = /(https?:\/\/[^\s<>"]*[^\s<>".,;:!?)\]'…])(?=[.,;:!?)\]']*(?:[\s<>"]|$))/i;
+
+/** Splits `text` into its web links and the text between them. */
+export function splitAtLinks(text: string): { text: string; isLink: boolean }[] {
+  return text.split(LINK_PATTERN).map((part, index) => ({ text: part, isLink: index % 2 === 1 }));
+}

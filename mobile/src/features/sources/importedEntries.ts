@@ -4,13 +4,13 @@ import type { IconName } from '@/components/ui/Icon';
 import type { ColorName } from '@/constants/colors';
 import { selectLanguage } from '@/features/settings/profile';
 import { i18n, type Language } from '@/lib/i18n/i18n';
+import { memoizeFunction } from '@/lib/memoizeFunction';
 import { toInstantMs, type LocalDate } from '@/lib/time/localDate';
 import type { MinuteRange } from '@/lib/time/timeSpan';
 import type { RootState } from '@/shell/store';
 
 import { listSegmentsOnDate, type EventSegment } from './eventIndex';
 import { hashText } from './hashText';
-import { memoizeFunction } from './ics/memoizeFunction';
 import { getSourceIcon } from './labels';
 import { getColorToken, selectSources } from './sourceRecords';
 import type { Source, SourceEvent } from './types';

@@ -1,7 +1,8 @@
+import { createTimeSlicer } from '@/lib/timeSlicer';
+
 import { createComponent, readComponents, readText, readValue, type Component } from './ics/components';
 import { expandSeries } from './ics/expandSeries';
 import { assertCalendarText } from './ics/feedError';
-import { createTimeSlicer } from '@/lib/timeSlicer';
 import { createZoneResolver } from './ics/timeZones';
 import type { CalendarFeed, ExpansionContext, FeedEvent, FeedRange } from './ics/types';
 

@@ -2,6 +2,7 @@ import type { PhoneCalendar } from '@/services/calendars';
 import type { AppThunk } from '@/shell/store';
 
 import { hashText } from './hashText';
+import { joinLabels } from './labels';
 import { refreshSources } from './refreshSources';
 import { chooseColor, cleanName } from './sourceRecords';
 import { phoneCalendarsChanged } from './sourcesSlice';
@@ -9,16 +10,23 @@ import type { PhoneCalendars } from './types';
 
 type PhoneSource = PhoneCalendars['sources'][number];
 
+/** Adds the account where titles are equal, since each account has its own "Calendar" or "Birthdays". */
+function getCalendarName({ id, title, accountName }: PhoneCalendar, calendars: PhoneCalendar[]): string {
+  const isAmbiguous = !title || calendars.some((other) => other.id !== id && other.title === title);
+  return cleanName(joinLabels(title, isAmbiguous && accountName));
+}
+
 /** Keeps the colour and visibility of the known calendars. A new calendar starts visible. */
 function mergeCalendars(knownSources: PhoneSource[], calendars: PhoneCalendar[]): PhoneSource[] {
   const sources: PhoneSource[] = [];
-  for (const { id, title } of calendars) {
+  for (const calendar of calendars) {
+    const { id } = calendar;
     const known = knownSources.find(({ ref }) => ref === id);
     sources.push({
       id: `device-${hashText(id)}`,
       type: 'device',
       ref: id,
-      name: cleanName(title),
+      name: getCalendarName(calendar, calendars),
       color: known?.color ?? chooseColor([...knownSources, ...sources], 'violet'),
       isVisible: known?.isVisible ?? true,
     });

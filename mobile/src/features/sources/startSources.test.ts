@@ -4,6 +4,7 @@ import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/lib/time/localDate';
 import { buildExternalEvent, createSourcesRuntime } from '@dev/testing/sourcesRuntime';
 
 import { setPhoneCalendarsEnabled } from './phoneCalendars';
+import { storeAttempt } from './refreshSources';
 import { addSource, updateSource } from './sourceActions';
 import { buildClubSource, buildHolidaySource, selectIsStale, selectSources } from './sourceRecords';
 import { selectUpcomingEntries } from './upcomingEntries';
@@ -105,6 +106,26 @@ describe('matches', () => {
 
     expect(selectUpcomingEntries(store.getState(), '2027-01-11')).toMatchObject([{ event: { id: 'next' } }]);
   });
+
+  test('a match that was live on an earlier date is not upcoming', async () => {
+    const { store } = await followClub(
+      LIVE_MATCH,
+      buildExternalEvent({ id: 'next', start: '2027-01-16T14:30:00Z' }),
+    );
+
+    expect(selectUpcomingEntries(store.getState(), '2027-01-12')).toMatchObject([{ event: { id: 'next' } }]);
+  });
+});
+
+test('a source that timed out is retried on return to the foreground', async () => {
+  const { server, services, dispatch, waitForRefresh } = await followClub(buildExternalEvent());
+  const attempt = { attemptedAtMs: services.clock.getNow(), requestKey: '', isSuccessful: false };
+  dispatch(storeAttempt(CLUB, { ...attempt, result: { errorCode: 'timeout' } }));
+
+  services.system.setForeground(true);
+  await waitForRefresh();
+
+  expect(server.requests).toHaveLength(2);
 });
 
 test('a lost connection marks a source stale until it returns', async () => {
@@ -147,6 +168,21 @@ describe('phone calendars', () => {
     expect(getRecords().tables.source.shards.size).toBe(0);
     const storedValues = await services.storage.multiGet([...(await services.storage.getAllKeys())]);
     expect(JSON.stringify(storedValues)).not.toContain('Haircut');
+  });
+
+  test('calendars with the same title are named with their accounts', async () => {
+    const { store, services, dispatch } = await createSourcesRuntime(() => Response.error());
+    services.calendars.calendars = [
+      { id: '1', title: 'Calendar', accountName: 'iCloud', events: [] },
+      { id: '2', title: 'Calendar', accountName: 'Exchange', events: [] },
+      { id: '3', title: 'Family', accountName: 'iCloud', events: [] },
+      { id: '4', title: null, accountName: 'Local', events: [] },
+    ];
+
+    await dispatch(setPhoneCalendarsEnabled(true));
+
+    const names = selectSources(store.getState()).map(({ name }) => name);
+    expect(names).toEqual(['Calendar · iCloud', 'Calendar · Exchange', 'Family', 'Local']);
   });
 
   test('a hidden calendar stays hidden after a restart', async () => {

@@ -31,8 +31,11 @@ function followConnection(isConnected: boolean): AppThunk {
   };
 }
 
+/** Includes timeouts, since a request also times out while the app is suspended. */
 function retryUnreachableSources(): AppThunk<Promise<unknown>> {
-  return refreshSources((_source, status) => status?.errorCode === 'unreachable');
+  return refreshSources(
+    (_source, status) => status?.errorCode === 'unreachable' || status?.errorCode === 'timeout',
+  );
 }
 
 /** Keeps the sources current while the app is in the foreground. */

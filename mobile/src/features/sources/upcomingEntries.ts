@@ -15,7 +15,9 @@ export function getStartDate({ allDay, start }: SourceEvent): LocalDate {
 function isUpcoming(event: SourceEvent, today: LocalDate): boolean {
   const { match, end } = event;
   if (!match) return end > today;
-  return match.state === 'live' || (match.state === 'scheduled' && getStartDate(event) >= today);
+  // The end is checked because a stale source keeps a match live.
+  if (match.state === 'live') return getLocalDate(Date.parse(end)) >= today;
+  return match.state === 'scheduled' && getStartDate(event) >= today;
 }
 
 /** The current or next event of each visible club and holiday source. `date` is the event's first date. */

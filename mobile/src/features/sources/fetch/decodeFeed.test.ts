@@ -21,3 +21,7 @@ test('a Latin-1 feed keeps its umlauts', async () => {
 test('one invalid byte does not turn UTF-8 into Latin-1', async () => {
   expect(await decodeFeed(new Uint8Array([0xff, ...encodeText('Müll')]))).toBe('\ufffdMüll');
 });
+
+test('a Windows-1252 feed keeps its quotation marks, dashes and euro signs', async () => {
+  expect(await decodeFeed(new Uint8Array([0x84, 0x41, 0x93, 0x20, 0x96, 0x20, 0x80]))).toBe('„A“ – €');
+});

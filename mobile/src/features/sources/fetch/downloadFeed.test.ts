@@ -25,3 +25,12 @@ test('an endless body is cancelled at the size limit', async () => {
   await expect(download).rejects.toMatchObject({ code: 'too_large' });
   expect(cancel).toHaveBeenCalled();
 });
+
+test('a Content-Length above the size limit is refused at the first chunk', async () => {
+  const body = new ReadableStream({ start: (controller) => controller.enqueue(new Uint8Array(1)) });
+  const response = new Response(body, { headers: { 'Content-Length': '20000001' } });
+
+  const download = downloadFeed({ fetch: async () => response }, 'https://calendar.test/a.ics');
+
+  await expect(download).rejects.toMatchObject({ code: 'too_large' });
+});

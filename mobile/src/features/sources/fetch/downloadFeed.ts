@@ -29,15 +29,19 @@ function buildRequest(calendarUrl: string, validators?: HttpValidators) {
   return { url: url.href, headers };
 }
 
-/** Stops at the size limit, because Content-Length is absent or too small for a compressed body. */
-async function readBody({ body }: Response): Promise<Uint8Array> {
+/**
+ * Counts the bytes as well, because Content-Length is absent or too small for a compressed body.
+ * Expo replaces React Native's global `fetch` with one that has a response stream.
+ */
+async function readBody({ body, headers }: Response): Promise<Uint8Array> {
   if (!body) return new Uint8Array();
+  const declaredByteCount = Number(headers.get('Content-Length'));
   const reader = body.getReader();
   const chunks: Uint8Array[] = [];
   let byteCount = 0;
   for (let result = await reader.read(); !result.done; result = await reader.read()) {
     byteCount += result.value.length;
-    if (byteCount > MAX_FEED_BYTES) {
+    if (byteCount > MAX_FEED_BYTES || declaredByteCount > MAX_FEED_BYTES) {
       void reader.cancel();
       throw new SourceError('too_large');
     }

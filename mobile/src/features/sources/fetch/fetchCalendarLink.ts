@@ -23,7 +23,7 @@ export async function fetchCalendarLink(
   const feed = await parseCalendarFeed(await decodeFeed(download.bytes), getImportRange(clock.getNow()));
   return {
     feedName: feed.name ?? undefined,
-    events: feed.events.map(limitTexts),
+    events: await limitTexts(feed.events),
     skippedTitles: feed.skippedTitles.slice(0, MAX_SKIPPED_TITLE_COUNT).map(limitLine),
     validators: { ...download.validators, requestKey },
   };

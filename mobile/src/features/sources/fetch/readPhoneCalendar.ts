@@ -14,14 +14,14 @@ function getBounds({ startMs, endMs, isAllDay }: PhoneEvent, allDayZone: Calenda
 }
 
 function convertEvent(event: PhoneEvent, allDayZone: Calendars['allDayZone']): SourceEvent {
-  return limitTexts({
+  return {
     id: `${event.id}/${event.startMs}`,
     title: event.title ?? '',
     ...getBounds(event, allDayZone),
     allDay: event.isAllDay,
     location: event.location,
     description: event.notes,
-  });
+  };
 }
 
 export async function readPhoneCalendar(
@@ -31,7 +31,7 @@ export async function readPhoneCalendar(
   const { rangeStart, rangeEnd } = getImportRange(clock.getNow());
   try {
     const events = await calendars.listEvents(calendarId, rangeStart, rangeEnd);
-    return { events: events.map((event) => convertEvent(event, calendars.allDayZone)) };
+    return { events: await limitTexts(events.map((event) => convertEvent(event, calendars.allDayZone))) };
   } catch {
     throw new SourceError('calendar_unreadable');
   }

@@ -1,8 +1,7 @@
 import ICAL from 'ical.js';
 
-export const MINUTE_MS = 60_000;
-export const HOUR_MS = 60 * MINUTE_MS;
-export const DAY_MS = 24 * HOUR_MS;
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/lib/time/localDate';
+
 export const UTC_ZONE_ID = 'UTC';
 
 export type DateValue = {

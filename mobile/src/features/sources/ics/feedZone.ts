@@ -1,5 +1,7 @@
+import { DAY_MS } from '@/lib/time/localDate';
+
 import { getLineValue, getLines, readValue, type Component } from './components';
-import { DAY_MS, findUtcOffset, parseDateLine } from './dateValues';
+import { findUtcOffset, parseDateLine } from './dateValues';
 import { expandRule, parseRecurrenceRule } from './recurrenceRule';
 import type { Zone } from './types';
 

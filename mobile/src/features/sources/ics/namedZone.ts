@@ -1,7 +1,9 @@
 import { tzlib_get_offset, tzlib_get_timezones } from 'timezones-ical-library';
 
-import { DAY_MS, findUtcOffset, HOUR_MS } from './dateValues';
-import { memoizeFunction } from './memoizeFunction';
+import { memoizeFunction } from '@/lib/memoizeFunction';
+import { DAY_MS, HOUR_MS } from '@/lib/time/localDate';
+
+import { findUtcOffset } from './dateValues';
 import type { Zone } from './types';
 import { WINDOWS_ZONES } from './windowsZones';
 

@@ -1,6 +1,8 @@
 import { RRuleTemporal } from 'rrule-temporal';
 
-import { DAY_MS, parseDateValue, type DateValue } from './dateValues';
+import { DAY_MS } from '@/lib/time/localDate';
+
+import { parseDateValue, type DateValue } from './dateValues';
 
 export type RecurrenceRule = {
   /** Rule parts by name, without UNTIL. */

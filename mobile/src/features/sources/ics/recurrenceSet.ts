@@ -1,6 +1,7 @@
+import { DAY_MS } from '@/lib/time/localDate';
+
 import { getLines, getLineValue, type Component } from './components';
 import {
-  DAY_MS,
   parseDateLine,
   parseDateValue,
   parseDuration,

@@ -1,7 +1,8 @@
+import { memoizeFunction } from '@/lib/memoizeFunction';
+
 import { readText, type Component } from './components';
 import { UTC_ZONE_ID } from './dateValues';
 import { createFeedZone } from './feedZone';
-import { memoizeFunction } from './memoizeFunction';
 import { createNamedZone } from './namedZone';
 import type { Zone, ZoneResolver } from './types';
 

@@ -1,5 +1,7 @@
+import { DAY_MS } from '@/lib/time/localDate';
+
 import { getLine, readValue, type Component } from './components';
-import { DAY_MS, parseDateLine, parseDuration, type DateValue, type Duration } from './dateValues';
+import { parseDateLine, parseDuration, type DateValue, type Duration } from './dateValues';
 import { convertDeviceTime, convertUtcTime } from './timeZones';
 import type { ExpansionContext, FeedEvent, Zone, ZoneResolver } from './types';
 

@@ -22,6 +22,11 @@ import { CatalogGate } from './CatalogGate';
 const COUNTRY_BY_LANGUAGE = { de: 'DE', en: 'GB', tr: 'TR' };
 const NO_REGION = '';
 
+/** The nationwide British list lacks Easter Monday and the summer bank holiday. */
+function getDefaultRegion(countryCode: string): string {
+  return countryCode === 'GB' ? 'ENG' : NO_REGION;
+}
+
 function toOption({ code, name }: { code: string; name: string }) {
   return { value: code, label: name };
 }
@@ -33,7 +38,7 @@ function HolidaysForm({ countries }: Pick<Catalog, 'countries'>) {
   const [countryCode, setCountryCode] = useState(
     countries.find(({ code }) => code === phoneCountryCode)?.code ?? COUNTRY_BY_LANGUAGE[language],
   );
-  const [regionCode, setRegionCode] = useState(NO_REGION);
+  const [regionCode, setRegionCode] = useState(getDefaultRegion(countryCode));
   const [isPublicOn, setIsPublicOn] = useState(true);
   const [isSchoolOn, setIsSchoolOn] = useState(false);
   const country = countries.find(({ code }) => code === countryCode);
@@ -75,7 +80,7 @@ function HolidaysForm({ countries }: Pick<Catalog, 'countries'>) {
           value={countryCode}
           onChange={(code) => {
             setCountryCode(code);
-            setRegionCode(NO_REGION);
+            setRegionCode(getDefaultRegion(code));
           }}
         />
         {regions.length > 0 && (

@@ -7,19 +7,21 @@ import { Card, ListCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/StackHeader';
-import { Text } from '@/components/ui/Text';
 import { useFormatter } from '@/contexts/FormatterContext';
+import { useServices } from '@/contexts/RuntimeContext';
+import { isValidDuration } from '@/features/items/form/itemFormSchema';
 import { useToday } from '@/hooks/useNow';
 import { useAppSelector } from '@/hooks/useStore';
 import { getLocalDate, getLocalTime, MINUTE_MS } from '@/lib/time/localDate';
 
 import { findClubLeague } from '../catalog';
-import { formatDescription } from '../descriptionText';
+import { formatDescription, splitAtLinks } from '../descriptionText';
 import { useCatalog } from '../hooks';
 import { selectImportedEntries, type ImportedEntry } from '../importedEntries';
 import { describeEventSpan, getSourceTitle, joinLabels } from '../labels';
 import { cleanName } from '../sourceRecords';
 import { Attribution, Footnote, MissingScreen, SourceErrorBanner, SourceHero } from './DetailParts';
+import { LinkedText } from './LinkedText';
 import { Scoreboard } from './Scoreboard';
 
 const parametersSchema = z.object({ date: z.iso.date(), key: z.string() });
@@ -30,8 +32,26 @@ function copyToPlan({ title, date, event }: ImportedEntry): void {
   const durationMin = Math.round((Date.parse(event.end) - startMs) / MINUTE_MS);
   const times = event.allDay
     ? { date }
-    : { date: getLocalDate(startMs), time: getLocalTime(startMs), ...(durationMin > 0 && { durationMin }) };
+    : {
+        date: getLocalDate(startMs),
+        time: getLocalTime(startMs),
+        ...(isValidDuration(durationMin) && { durationMin }),
+      };
   router.replace({ pathname: '/item/new', params: { title: cleanName(title), ...times } });
+}
+
+function LocationRow({ location }: { location: string }) {
+  const { t } = useTranslation();
+  const { system } = useServices();
+  const link = splitAtLinks(location).find(({ isLink }) => isLink);
+  return (
+    <ListRow
+      icon={link ? 'link-outline' : 'location-outline'}
+      title={t('sources.event.where')}
+      description={location}
+      onPress={link && (() => system.openUrl(link.text))}
+    />
+  );
 }
 
 function ImportedEvent({ entry }: { entry: ImportedEntry }) {
@@ -66,9 +86,7 @@ function ImportedEvent({ entry }: { entry: ImportedEntry }) {
             event.allDay && !match && t(holiday?.isHalfDay ? 'sources.halfDay' : 'sources.allDay'),
           )}
         />
-        {location ? (
-          <ListRow icon="location-outline" title={t('sources.event.where')} description={location} />
-        ) : null}
+        {location ? <LocationRow location={location} /> : null}
         <ListRow
           icon="layers-outline"
           title={t('sources.event.source')}
@@ -78,7 +96,7 @@ function ImportedEvent({ entry }: { entry: ImportedEntry }) {
       </ListCard>
       {description ? (
         <Card>
-          <Text selectable>{formatDescription(description)}</Text>
+          <LinkedText text={formatDescription(description)} />
         </Card>
       ) : null}
       <Footnote text={t('sources.event.readOnly')} />
