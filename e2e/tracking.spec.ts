@@ -10,7 +10,7 @@ import {
   pressButton,
   restartApp,
 } from './support/app';
-import { answerLocationDialog, replayTrace } from './support/location';
+import { answerLocationDialog, changeDeviceId, disableLocation, replayTrace } from './support/location';
 
 async function startActivity(page: Page, title: string, kind: string): Promise<void> {
   await addItem(page, { title, time: '09:00', length: 60, kind });
@@ -95,6 +95,28 @@ test('without location access a run logs its time, and the distance is typed', a
   await pressButton(page, 'Save');
 
   await expect(page.getByTestId('track-metrics')).toContainText('5.50 km33:00Time06:00Pace /km');
+});
+
+test('turning location off mid-run names the cause and keeps the route on screen', async ({ page }) => {
+  await startActivity(page, 'Park run', 'Running');
+  await replayTrace(page, 310);
+  await disableLocation(page);
+
+  await expect(findText(page, 'Location is turned off')).toBeVisible();
+  await expect(page.getByTestId('distance')).toHaveText(/^1\.0\d km$/);
+});
+
+test('a second phone shows the route and can continue the recording', async ({ page }) => {
+  await startActivity(page, 'Park run', 'Running');
+  await replayTrace(page, 310);
+  await changeDeviceId(page);
+  await reopenTimer(page, 'Park run');
+  await expect(findText(page, 'Another phone is recording this route.')).toBeVisible();
+  await expect(page.getByTestId('distance')).toHaveText(/^1\.0\d km$/);
+  await pressButton(page, 'Record on this phone instead');
+  await replayTrace(page, 300);
+
+  await expect(page.getByTestId('distance')).toHaveText(/^2\.0\d km$/);
 });
 
 test('a reading session counts pages, and the next one continues the book', async ({ page }) => {

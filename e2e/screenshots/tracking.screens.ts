@@ -1,5 +1,5 @@
 import { advanceClock, pressButton } from '../support/app';
-import { answerLocationDialog, replayTrace } from '../support/location';
+import { answerLocationDialog, changeDeviceId, disableLocation, replayTrace } from '../support/location';
 import { defineScreen } from '../support/screenshots';
 
 const RUN = { path: '/session/demo-run_2027-01-11' };
@@ -35,6 +35,22 @@ defineScreen('run-denied', {
     await answerLocationDialog(page, 'denied');
     await pressButton(page, timers.startNow);
     await advanceClock(page, 12.5);
+  },
+});
+defineScreen('run-location-off', {
+  ...PLANNED_RUN,
+  async prepare(page, { timers }) {
+    await pressButton(page, timers.startNow);
+    await replayTrace(page, 400);
+    await disableLocation(page);
+  },
+});
+defineScreen('run-other-phone', {
+  ...PLANNED_RUN,
+  async prepare(page, { timers }) {
+    await pressButton(page, timers.startNow);
+    await replayTrace(page, 400);
+    await changeDeviceId(page);
   },
 });
 defineScreen('run-without-route', {

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { deviceChanged } from '@/lib/storage/deviceSlice';
 import type { LocationAccess } from '@/services/location';
 
 /** Moves at 05:00 per kilometre for `durationSec`, once the app has started the location updates. */
@@ -13,4 +14,20 @@ export function answerLocationDialog(page: Page, access: LocationAccess): Promis
   return page.evaluate((answer) => {
     window.kadran.services.location.dialogAnswer = answer;
   }, access);
+}
+
+/** Turns location off for the whole phone, and returns to the app. */
+export function disableLocation(page: Page): Promise<void> {
+  return page.evaluate(() => {
+    window.kadran.services.location.access = 'disabled';
+    window.kadran.services.system.setForeground(true);
+  });
+}
+
+/** Gives the app a new device id, so that it sees the current recording as another phone's. */
+export function changeDeviceId(page: Page): Promise<void> {
+  return page.evaluate(
+    (action) => void window.kadran.store.dispatch(action),
+    deviceChanged({ deviceId: 'second-phone' }),
+  );
 }

@@ -11,7 +11,7 @@ export type LocationAccess = 'granted' | 'undetermined' | 'denied' | 'approximat
 
 export interface LocationTracker {
   getAccess: () => Promise<LocationAccess>;
-  /** Shows the system's permission dialog. */
+  /** Shows the system's permission dialog, unless the user's refusal is final. */
   requestAccess: () => Promise<void>;
   /** Android shows `notification` until the updates stop, and rejects a start from the background. */
   startUpdates: (notification: { title: string; body: string }) => Promise<void>;

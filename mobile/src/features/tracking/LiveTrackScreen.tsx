@@ -16,38 +16,50 @@ import { GpsIndicator } from './GpsIndicator';
 import { getGpsQuality } from './gpsQuality';
 import { RouteCard } from './RouteCard';
 import { TimeOnlyCards } from './TimeOnlyCards';
-import { isGpsProblem, type LiveTrack } from './trackingSlice';
+import { isGpsProblem, type GpsProblem, type LiveTrack } from './trackingSlice';
 import { TrackMetricsCard } from './TrackMetricsCard';
 import { getRecordingDeviceId, getTrackKind, putTrackSession } from './trackRecords';
+import { useGpsProblemAction } from './useGpsProblemAction';
 import { useStoredTrack } from './useStoredTrack';
 
 const QUALITY_REFRESH_MS = 5000;
 const EMPTY_TRACK: LiveTrack = { distanceM: 0, elevationGainM: 0, speedMps: null, route: [], lastFix: null };
+
+function GpsProblemBanner({ problem }: { problem: GpsProblem }) {
+  const { t } = useTranslation();
+  const action = useGpsProblemAction(problem);
+  return (
+    <Banner tone="error" icon="location" message={t(`tracking.problems.${problem}.title`)} action={action} />
+  );
+}
 
 function LocalRecording({ occurrence, isPaused }: OccurrenceScreenProps & { isPaused: boolean }) {
   const { t } = useTranslation();
   const gpsStatus = useAppSelector((state) => state.tracking.gpsStatus);
   const track = useAppSelector((state) => state.tracking.liveTrackByKey[occurrence.key]) ?? EMPTY_TRACK;
   const quality = getGpsQuality(track.lastFix, useNow(QUALITY_REFRESH_MS));
-  const isRecording = !isPaused && (quality === 'good' || quality === 'fair');
+  const problem = isGpsProblem(gpsStatus) ? gpsStatus : null;
+  const isReceiving = !isPaused && !problem;
+  const hasUsableFix = isReceiving && (quality === 'good' || quality === 'fair');
 
-  if (isGpsProblem(gpsStatus)) return <TimeOnlyCards occurrence={occurrence} problem={gpsStatus} />;
+  if (problem && track.distanceM === 0) return <TimeOnlyCards occurrence={occurrence} problem={problem} />;
   return (
     <>
+      {problem && <GpsProblemBanner problem={problem} />}
       <View style={styles.route}>
         <RouteCard
           route={track.route}
           kind={getTrackKind(occurrence)}
           emptyTitle={t('tracking.waitingForFix')}
         />
-        {!isPaused && <GpsIndicator quality={quality} />}
+        {isReceiving && <GpsIndicator quality={quality} />}
       </View>
       {isPaused && <Banner icon="pause" message={t('tracking.pausedHint')} />}
       <TrackMetricsCard
         occurrence={occurrence}
         distanceM={track.distanceM}
         elevationGainM={track.elevationGainM}
-        currentSpeedMps={isRecording ? track.speedMps : null}
+        currentSpeedMps={hasUsableFix ? track.speedMps : null}
       />
     </>
   );

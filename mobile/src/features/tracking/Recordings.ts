@@ -88,7 +88,9 @@ export class Recordings {
     recorder.addFixes(fixes, getTrackedIntervals(this.getRecords(), occurrence));
     const summary = recorder.getSummary();
     if (summary.splits.length > previousSplitCount) services.haptics.playSuccess();
-    store.dispatch(liveTrackChanged({ key, track: recorder.getLiveTrack() }));
+    // A hidden screen would render each fix too, which only costs battery.
+    if (services.system.isInForeground())
+      store.dispatch(liveTrackChanged({ key, track: recorder.getLiveTrack() }));
 
     const chunkChanges = mustSave || recorder.isSaveDue() ? recorder.takeChunkChanges() : [];
     if (chunkChanges.length === 0) return;

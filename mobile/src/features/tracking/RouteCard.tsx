@@ -60,7 +60,7 @@ export const RouteCard = memo(function RouteCard({ route, kind, emptyTitle }: Ro
   const { colors, scheme } = useTheme();
   const { RouteMap } = useServices().map;
   const isMapEnabled = useAppSelector((state) => state.preferences.isMapBackgroundEnabled);
-  const Drawing = isMapEnabled && RouteMap ? RouteMap : RouteLine;
+  const RouteView = isMapEnabled && RouteMap ? RouteMap : RouteLine;
   const points = route.flat();
   const [start, end] = [points[0], points.at(-1)];
 
@@ -69,7 +69,7 @@ export const RouteCard = memo(function RouteCard({ route, kind, emptyTitle }: Ro
       {start && end ? (
         <>
           <View accessible role="img" aria-label={t('tracking.route')} style={styles.drawing}>
-            <Drawing
+            <RouteView
               polylines={route}
               bounds={getBounds(points)}
               markers={[

@@ -6,24 +6,19 @@ import { EmptyState } from '@/components/feedback/EmptyState';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { useServices } from '@/contexts/RuntimeContext';
 import type { OccurrenceScreenProps } from '@/features/items/OccurrenceRoute';
 import { ElapsedTime } from '@/features/timers/ElapsedTime';
 import { getTrackedIntervals } from '@/features/timers/timerState';
-import { useAppDispatch, useRecords } from '@/hooks/useStore';
+import { useRecords } from '@/hooks/useStore';
 
-import { gpsStatusChanged, type GpsProblem } from './trackingSlice';
+import type { GpsProblem } from './trackingSlice';
+import { useGpsProblemAction } from './useGpsProblemAction';
 
 /** Says why no route is recorded, above the time-only log. */
 export function TimeOnlyCards({ occurrence, problem }: OccurrenceScreenProps & { problem: GpsProblem }) {
   const { t } = useTranslation();
-  const { system } = useServices();
-  const dispatch = useAppDispatch();
   const intervals = getTrackedIntervals(useRecords(), occurrence);
-  const action =
-    problem === 'denied' || problem === 'approximate'
-      ? { label: t('common.openSettings'), onPress: system.openAppSettings }
-      : { label: t('common.retry'), onPress: () => dispatch(gpsStatusChanged('unknown')) };
+  const action = useGpsProblemAction(problem);
 
   return (
     <>

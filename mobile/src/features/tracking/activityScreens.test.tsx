@@ -40,3 +40,12 @@ test('skipping a focus round starts its break', async () => {
 
   expect(screen.getByTestId('phase-time')).toHaveTextContent('05:00');
 });
+
+test('a round that is skipped between two seconds of a paused timer shows its break', async () => {
+  const { clock } = await startSession('focus');
+  await act(async () => clock.advanceBy(10_400));
+  await pressButton('Pause');
+  await pressButton('Skip round');
+
+  expect(screen.getByTestId('phase-time')).toHaveTextContent('05:00');
+});

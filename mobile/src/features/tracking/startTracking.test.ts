@@ -14,6 +14,7 @@ import { MINUTE_MS } from '@/lib/time/localDate';
 import type { LocationAccess } from '@/services/location';
 import { createRuntime } from '@/shell/runtime';
 import { createFakeServices } from '@dev/fakes/createFakeServices';
+import { flushPromises } from '@dev/testing/createReminderRuntime';
 import { buildItemChange, createTestRuntime, type TestRuntime } from '@dev/testing/createTestRuntime';
 
 import { PAUSE_STANDBY_MS, startTracking } from './startTracking';
@@ -23,7 +24,6 @@ import { listTrackChunks, putTrackSession, readTrackChunks } from './trackRecord
 const KEY = 'run';
 const METERS_PER_DEGREE = 111_319.49;
 
-const flushTasks = () => new Promise((resolve) => setTimeout(resolve, 0));
 const getSession = (runtime: TestRuntime) => getData(runtime.getRecords(), 'trackSession', KEY);
 const getRun = (runtime: TestRuntime) => getOccurrence(runtime.getRecords(), KEY) as Occurrence;
 const getGpsStatus = (runtime: TestRuntime) => runtime.store.getState().tracking.gpsStatus;
@@ -32,7 +32,7 @@ async function createTrackingRuntime(): Promise<TestRuntime> {
   const runtime = await createTestRuntime();
   startTracking(runtime);
   runtime.commit([buildItemChange(KEY, { kind: 'run' })]);
-  await flushTasks();
+  await flushPromises();
   return runtime;
 }
 
@@ -40,23 +40,23 @@ async function startRun(dialogAnswer: LocationAccess = 'granted'): Promise<TestR
   const runtime = await createTrackingRuntime();
   runtime.services.location.dialogAnswer = dialogAnswer;
   runtime.dispatch(startTimer(KEY));
-  await flushTasks();
+  await flushPromises();
   return runtime;
 }
 
 async function finishRun(runtime: TestRuntime): Promise<void> {
   runtime.dispatch(finishOccurrence(KEY));
-  await flushTasks();
+  await flushPromises();
 }
 
 async function pullChanges(runtime: TestRuntime, changes: RecordChange[]): Promise<void> {
   const nowMs = runtime.services.clock.getNow();
   runtime.dispatch(recordsMerged(stampChanges(runtime.getRecords(), changes, nowMs, 'other-phone')));
-  await flushTasks();
+  await flushPromises();
 }
 
 /** Advances the clock and returns the fixes of a run along the equator at 05:00 per kilometre. */
-function runEast(
+function generateFixes(
   { services }: Pick<TestRuntime, 'services'>,
   fromM: number,
   durationSec: number,
@@ -72,12 +72,12 @@ function runEast(
   }));
 }
 
-function recordEast(
+function recordFixes(
   runtime: Pick<TestRuntime, 'services'>,
   fromM: number,
   durationSec: number,
 ): Promise<void> {
-  return runtime.services.location.emitFixes(runEast(runtime, fromM, durationSec));
+  return runtime.services.location.emitFixes(generateFixes(runtime, fromM, durationSec));
 }
 
 async function countSavedPoints({ database, getRecords }: TestRuntime): Promise<number> {
@@ -88,11 +88,11 @@ async function countSavedPoints({ database, getRecords }: TestRuntime): Promise<
 describe('recording', () => {
   test('1 km, a pause with 300 m of movement, and 1 km give two splits of 5:00', async () => {
     const runtime = await startRun();
-    await recordEast(runtime, 0, 300);
+    await recordFixes(runtime, 0, 300);
     runtime.dispatch(pauseTimer(KEY));
-    await runtime.services.location.emitFixes(runEast(runtime, 1000, 90).slice(1));
+    await runtime.services.location.emitFixes(generateFixes(runtime, 1000, 90).slice(1));
     runtime.dispatch(startTimer(KEY));
-    await recordEast(runtime, 1300, 300);
+    await recordFixes(runtime, 1300, 300);
     await finishRun(runtime);
 
     expect(getSession(runtime)).toMatchObject({
@@ -106,7 +106,7 @@ describe('recording', () => {
 
   test('batches that arrive out of order are all saved and counted', async () => {
     const runtime = await startRun();
-    const fixes = runEast(runtime, 0, 300);
+    const fixes = generateFixes(runtime, 0, 300);
     await runtime.services.location.emitFixes(fixes.slice(150).reverse());
     await runtime.services.location.emitFixes(fixes.slice(0, 150));
     await finishRun(runtime);
@@ -124,8 +124,8 @@ describe('recording', () => {
 
   test('Done saves the fixes since the last save', async () => {
     const runtime = await startRun();
-    await recordEast(runtime, 0, 60);
-    await runtime.services.location.emitFixes(runEast(runtime, 200, 5).slice(1));
+    await recordFixes(runtime, 0, 60);
+    await runtime.services.location.emitFixes(generateFixes(runtime, 200, 5).slice(1));
     await finishRun(runtime);
 
     expect(await countSavedPoints(runtime)).toBe(66);
@@ -140,23 +140,35 @@ describe('recording', () => {
 
   test('a background launch continues the route and saves it before the task ends', async () => {
     const { services: previous } = await startRun();
-    await recordEast({ services: previous }, 0, 300);
+    await recordFixes({ services: previous }, 0, 300);
     const services = createFakeServices({ storage: previous.storage });
     services.clock.advanceBy(300_000);
     services.system.setForeground(false);
     Object.assign(services.location, { access: 'granted', isStarted: true });
     startTracking(createRuntime(services));
-    await recordEast({ services }, 1000, 300);
+    await recordFixes({ services }, 1000, 300);
 
     const reopened = await createTestRuntime({ storage: services.storage });
     expect(getSession(reopened)?.distanceM).toBe(2000);
   });
 
+  test('the live track is updated only in the foreground', async () => {
+    const runtime = await startRun();
+    const getLiveDistanceM = () => runtime.store.getState().tracking.liveTrackByKey[KEY]?.distanceM;
+    runtime.services.system.setForeground(false);
+    await recordFixes(runtime, 0, 300);
+    const backgroundDistanceM = getLiveDistanceM();
+    runtime.services.system.setForeground(true);
+    await flushPromises();
+
+    expect([backgroundDistanceM, getLiveDistanceM()]).toEqual([0, 1000]);
+  });
+
   test('deleting the item mid-run writes no further records', async () => {
     const runtime = await startRun();
-    await recordEast(runtime, 0, 60);
+    await recordFixes(runtime, 0, 60);
     runtime.commit(buildDeletion(runtime.getRecords(), getRun(runtime), 'all').changes);
-    await recordEast(runtime, 200, 60);
+    await recordFixes(runtime, 200, 60);
 
     expect([getSession(runtime), await countSavedPoints(runtime)]).toEqual([null, 0]);
   });
@@ -166,12 +178,12 @@ describe('corrections', () => {
   test('an earlier end trims the route', async () => {
     const runtime = await startRun();
     const startMs = runtime.services.clock.getNow();
-    await recordEast(runtime, 0, 900);
+    await recordFixes(runtime, 0, 900);
     await finishRun(runtime);
     runtime.commit(
       buildCorrectionChanges(runtime.getRecords(), getRun(runtime), startMs, startMs + 5 * MINUTE_MS),
     );
-    await flushTasks();
+    await flushPromises();
 
     expect(getSession(runtime)).toMatchObject({ distanceM: 1000, splits: [{ km: 1, sec: 300 }] });
   });
@@ -179,25 +191,25 @@ describe('corrections', () => {
   test('a later start trims a route that is still recording', async () => {
     const runtime = await startRun();
     const startMs = runtime.services.clock.getNow();
-    await recordEast(runtime, 0, 900);
+    await recordFixes(runtime, 0, 900);
     runtime.commit(
       buildCorrectionChanges(runtime.getRecords(), getRun(runtime), startMs + 10 * MINUTE_MS, null),
     );
-    await flushTasks();
+    await flushPromises();
 
     expect(runtime.store.getState().tracking.liveTrackByKey[KEY]?.distanceM).toBe(1000);
   });
 
-  test('a typed distance outlasts a correction of the times', async () => {
+  test('a typed distance is kept after a correction of the times', async () => {
     const runtime = await startRun();
     const startMs = runtime.services.clock.getNow();
-    await recordEast(runtime, 0, 900);
+    await recordFixes(runtime, 0, 900);
     await finishRun(runtime);
     runtime.commit([
       putTrackSession(runtime.getRecords(), getRun(runtime), { distanceM: 4200, isDistanceManual: true }),
       ...buildCorrectionChanges(runtime.getRecords(), getRun(runtime), startMs, startMs + 5 * MINUTE_MS),
     ]);
-    await flushTasks();
+    await flushPromises();
 
     expect(getSession(runtime)?.distanceM).toBe(4200);
   });
@@ -211,10 +223,10 @@ describe('receiver', () => {
     expect(runtime.services.location.isStarted).toBe(false);
   });
 
-  test('stops when a pause outlasts the standby time', async () => {
+  test('stops when a pause exceeds PAUSE_STANDBY_MS', async () => {
     const runtime = await startRun();
     runtime.dispatch(pauseTimer(KEY));
-    await recordEast(runtime, 0, PAUSE_STANDBY_MS / 1000);
+    await recordFixes(runtime, 0, PAUSE_STANDBY_MS / 1000);
 
     expect(runtime.services.location.isStarted).toBe(false);
   });
@@ -223,10 +235,10 @@ describe('receiver', () => {
     const runtime = await startRun();
     runtime.services.system.setForeground(false);
     runtime.dispatch(pauseTimer(KEY));
-    await flushTasks();
+    await flushPromises();
     runtime.services.clock.advanceBy(MINUTE_MS);
     runtime.dispatch(startTimer(KEY));
-    await recordEast(runtime, 0, 300);
+    await recordFixes(runtime, 0, 300);
 
     expect(getSession(runtime)?.distanceM).toBe(1000);
   });
@@ -241,16 +253,44 @@ describe('receiver', () => {
     const runtime = await startRun('denied');
     runtime.services.location.access = 'granted';
     runtime.services.system.setForeground(true);
-    await flushTasks();
+    await flushPromises();
 
     expect(runtime.services.location.isStarted).toBe(true);
+  });
+
+  test('asks again at the next run after a one-time grant has expired', async () => {
+    const runtime = await startRun();
+    await finishRun(runtime);
+    runtime.services.location.access = 'denied';
+    runtime.dispatch(startTimer(KEY));
+    await flushPromises();
+
+    expect(getGpsStatus(runtime)).toBe('on');
+  });
+
+  test('does not ask again during the run in which access was denied', async () => {
+    const runtime = await startRun('denied');
+    const requestAccess = jest.spyOn(runtime.services.location, 'requestAccess');
+    runtime.services.system.setForeground(true);
+    await flushPromises();
+
+    expect(requestAccess).not.toHaveBeenCalled();
+  });
+
+  test('reports that location was turned off during the run', async () => {
+    const runtime = await startRun();
+    runtime.services.location.access = 'disabled';
+    runtime.services.system.setForeground(true);
+    await flushPromises();
+
+    expect(getGpsStatus(runtime)).toBe('disabled');
   });
 
   test('starts on a retry', async () => {
     const runtime = await startRun('disabled');
     runtime.services.location.access = 'granted';
     runtime.dispatch(gpsStatusChanged('unknown'));
-    await flushTasks();
+    await flushPromises();
 
     expect(runtime.services.location.isStarted).toBe(true);
   });
@@ -264,7 +304,7 @@ describe('two phones', () => {
     const startMs = runtime.services.clock.getNow();
     await pullChanges(runtime, buildRunningChanges(reference, [{ startMs, endMs: startMs }]));
     runtime.dispatch(startTimer(KEY));
-    await flushTasks();
+    await flushPromises();
 
     expect([runtime.services.location.access, getSession(runtime)]).toEqual(['undetermined', null]);
   });
@@ -272,7 +312,7 @@ describe('two phones', () => {
   test('Done from another phone stops the receiver and trims the route to its time', async () => {
     const runtime = await startRun();
     const startMs = runtime.services.clock.getNow();
-    await recordEast(runtime, 0, 400);
+    await recordFixes(runtime, 0, 400);
     await pullChanges(runtime, buildDoneChanges(reference, [{ startMs, endMs: startMs + 5 * MINUTE_MS }]));
 
     expect([runtime.services.location.isStarted, getSession(runtime)?.distanceM]).toEqual([false, 1000]);

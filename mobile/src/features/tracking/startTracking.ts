@@ -2,17 +2,16 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import { observeLocalTimers } from '@/features/timers/observeLocalTimers';
 import type { ActiveTimer } from '@/features/timers/timerState';
-import { i18n } from '@/lib/i18n/i18n';
 import { observeStore } from '@/lib/observeStore';
 import { getData } from '@/lib/records/queries';
 import type { TrackPoint } from '@/lib/records/types';
 import { MINUTE_MS } from '@/lib/time/localDate';
-import type { Services } from '@/services/Services';
 import type { Runtime } from '@/shell/runtime';
 import type { RootState } from '@/shell/store';
 
+import { GpsReceiver } from './GpsReceiver';
 import { listTrackTimers, Recordings } from './Recordings';
-import { gpsStatusChanged, isGpsProblem, type GpsStatus } from './trackingSlice';
+import { gpsStatusChanged } from './trackingSlice';
 import { TRACK_KINDS } from './trackRecords';
 
 /**
@@ -23,22 +22,6 @@ export const PAUSE_STANDBY_MS = 15 * MINUTE_MS;
 
 function needsReceiver({ intervals }: ActiveTimer, nowMs: number): boolean {
   return nowMs - (intervals.at(-1)?.endMs ?? nowMs) < PAUSE_STANDBY_MS;
-}
-
-async function startReceiver({ location, system }: Services): Promise<GpsStatus> {
-  try {
-    if (system.isInForeground() && (await location.getAccess()) === 'undetermined')
-      await location.requestAccess();
-    const access = await location.getAccess();
-    if (access !== 'granted') return access === 'undetermined' ? 'denied' : access;
-    await location.startUpdates({
-      title: i18n.t('tracking.notificationTitle'),
-      body: i18n.t('tracking.notificationBody'),
-    });
-    return 'on';
-  } catch {
-    return 'failed';
-  }
 }
 
 /** Changes whenever a run or ride starts, pauses, ends, is corrected or moves to another phone. */
@@ -56,7 +39,7 @@ const selectTimerSignature = createSelector([(state: RootState) => state.records
 export function startTracking(runtime: Runtime): void {
   const { store, services } = runtime;
   const recordings = new Recordings(runtime);
-  const getGpsStatus = () => store.getState().tracking.gpsStatus;
+  const receiver = new GpsReceiver(services);
   let lastTask = runtime.waitUntilReady();
 
   /** Runs tasks one at a time. A failure is logged and does not end the recording. */
@@ -65,14 +48,14 @@ export function startTracking(runtime: Runtime): void {
     return lastTask;
   }
 
-  async function updateTracking(fixes: TrackPoint[] = []): Promise<void> {
+  async function updateTracking(fixes: TrackPoint[] = [], shouldRestart = false): Promise<void> {
     const timers = await recordings.updateRecorders(fixes);
-    const status = getGpsStatus();
+    const status = store.getState().tracking.gpsStatus;
     if (timers.some((timer) => needsReceiver(timer, services.clock.getNow()))) {
-      if (status === 'off' || status === 'unknown')
-        store.dispatch(gpsStatusChanged(await startReceiver(services)));
+      if (shouldRestart || status === 'off' || status === 'unknown')
+        store.dispatch(gpsStatusChanged(await receiver.startUpdates()));
     } else if (status !== 'off') {
-      await services.location.stopUpdates();
+      await receiver.stopUpdates();
       store.dispatch(gpsStatusChanged('off'));
     }
   }
@@ -84,12 +67,10 @@ export function startTracking(runtime: Runtime): void {
     // The system can end a background launch once this resolves. The database reports and retries a failed write.
     await runtime.database.flush().catch(() => {});
   });
-  services.system.subscribeToForeground((isInForeground) => {
-    void enqueueTask(() => {
-      if (isInForeground && isGpsProblem(getGpsStatus())) store.dispatch(gpsStatusChanged('unknown'));
-      return updateTracking();
-    });
-  });
+  // Access can change while the app is hidden, and a start from the background can fail without an error.
+  services.system.subscribeToForeground(
+    () => void enqueueTask(() => updateTracking([], services.system.isInForeground())),
+  );
   observeStore(store, selectTimerSignature, requestUpdate);
   observeStore(store, (state) => state.tracking.gpsStatus === 'unknown', requestUpdate);
   void observeLocalTimers(runtime, TRACK_KINDS, ({ key, status }) => {

@@ -1,6 +1,7 @@
+import type { TrackPoint } from '@/lib/records/types';
+
 import { calculatePace, formatPace } from './formatPace';
 import { TrackAccumulator } from './metrics/TrackAccumulator';
-import type { TrackPoint } from './metrics/types';
 import { summarizeTrack } from './summarizeTrack';
 
 const METERS_PER_DEGREE = 111_319.49;

@@ -1,5 +1,7 @@
+import type { TrackPoint } from '@/lib/records/types';
+
 import { KalmanFilter, type MotionModel } from './KalmanFilter';
-import type { ElevationSample, TrackPoint } from './types';
+import type { ElevationSample } from './types';
 
 const VERTICAL_MODEL: MotionModel = { accelerationNoise: 0.0005, initialVelocityVariance: 0.01 };
 const ALTITUDE_VARIANCE_M2 = 9;

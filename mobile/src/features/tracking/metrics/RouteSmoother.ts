@@ -1,7 +1,9 @@
 import { getDistance } from 'geolib';
 
+import type { TrackPoint } from '@/lib/records/types';
+
 import { KalmanFilter, type MotionModel } from './KalmanFilter';
-import type { RoutePoint, TrackPoint } from './types';
+import type { RoutePoint } from './types';
 
 const HORIZONTAL_MODEL: MotionModel = { accelerationNoise: 0.7, initialVelocityVariance: 100 };
 const DISTANCE_PRECISION_M = 0.01;

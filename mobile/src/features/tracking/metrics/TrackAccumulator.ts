@@ -1,6 +1,8 @@
+import type { TrackPoint } from '@/lib/records/types';
+
 import { ElevationAccumulator } from './ElevationAccumulator';
 import { getDistanceM, RouteSmoother } from './RouteSmoother';
-import type { RoutePoint, TrackPoint, TrackSplit, TrackSummary } from './types';
+import type { RoutePoint, TrackSplit, TrackSummary } from './types';
 
 export const MAX_ACCURACY_M = 50;
 /** 144 km/h: above any descent on a bicycle. */

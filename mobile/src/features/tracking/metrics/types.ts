@@ -1,7 +1,6 @@
-import type { components } from '@/lib/api/generated/schema';
+import type { RecordData } from '@/lib/records/types';
 
-export type TrackPoint = components['schemas']['TrackPoint'];
-export type TrackSplit = components['schemas']['TrackSplit'];
+export type TrackSplit = RecordData<'trackSession'>['splits'][number];
 
 export interface RoutePoint {
   lat: number;
