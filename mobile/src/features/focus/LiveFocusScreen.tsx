@@ -11,6 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
 import { useFormatter } from '@/contexts/FormatterContext';
 import type { OccurrenceScreenProps } from '@/features/items/OccurrenceRoute';
+import { ReminderBanner } from '@/features/reminders/ReminderBanner';
 import { finishWithUndo } from '@/features/timers/sessionActions';
 import { SessionHeader } from '@/features/timers/SessionHeader';
 import { TimerButtons } from '@/features/timers/TimerButtons';
@@ -60,7 +61,14 @@ function PhaseRing({ run, phase, elapsedMs, isPaused }: PhaseRingProps) {
       >
         {isPaused ? t('timers.paused') : t(`focus.phases.${phaseName}`)}
       </Text>
-      <Text testID="phase-time" variant="digits" isTabular numberOfLines={1} maxFontSizeMultiplier={1}>
+      <Text
+        testID="phase-time"
+        variant="digits"
+        isTabular
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1}
+      >
         {formatStopwatch(phase ? phase.toMs - elapsedMs : elapsedMs)}
       </Text>
       <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3}>
@@ -88,6 +96,7 @@ export function LiveFocusScreen({ occurrence, run }: OccurrenceScreenProps & { r
         <TimerButtons occurrence={occurrence} onDone={() => dispatch(finishWithUndo(occurrence.key))} />
       }
     >
+      <ReminderBanner />
       <View style={styles.center}>
         <View>
           <PhaseRing run={run} phase={phase} elapsedMs={elapsedMs} isPaused={isPaused} />

@@ -1,6 +1,7 @@
 import type { Occurrence } from '@/features/items/occurrence';
 import { getElapsedMs, getTrackedIntervals } from '@/features/timers/timerState';
 import { commitChanges } from '@/lib/records/commitChanges';
+import { SECOND_MS } from '@/lib/time/localDate';
 import type { AppThunk } from '@/shell/store';
 
 import {
@@ -18,7 +19,9 @@ function updateFocusRun(
 ): AppThunk {
   return (dispatch, getState, { services }) => {
     const { records } = getState();
-    const elapsedMs = getElapsedMs(getTrackedIntervals(records, occurrence), services.clock.getNow());
+    const exactElapsedMs = getElapsedMs(getTrackedIntervals(records, occurrence), services.clock.getNow());
+    // The screen counts whole seconds, so it would not yet have reached a phase that starts between two.
+    const elapsedMs = Math.floor(exactElapsedMs / SECOND_MS) * SECOND_MS;
     const run = changeRun(getFocusRun(records, occurrence), elapsedMs);
     dispatch(commitChanges([putFocusRun(occurrence, run, elapsedMs)]));
   };
