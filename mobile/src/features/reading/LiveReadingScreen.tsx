@@ -54,7 +54,14 @@ export function LiveReadingScreen({ occurrence, pages, onEdit }: ReadingViewProp
         >
           {isPaused ? t('timers.paused') : t('reading.pagesRead', { count: pageCount })}
         </Text>
-        <Text testID="elapsed-time" variant="digits" isTabular numberOfLines={1} maxFontSizeMultiplier={1}>
+        <Text
+          testID="elapsed-time"
+          variant="digits"
+          isTabular
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={1}
+        >
           {formatStopwatch(elapsedMs)}
         </Text>
         <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3}>

@@ -32,6 +32,8 @@ export function PagesSheet({ occurrence, pages, onClose }: PagesSheetProps) {
         .slice(0, RECENT_BOOK_COUNT),
     [records, occurrence],
   );
+  const isOnlyEndPageMissing =
+    occurrence.status === 'done' && pages.bookTitle !== '' && pages.endPage === pages.startPage;
   const { control, handleSubmit, reset, formState } = useForm({
     resolver: zodResolver(pagesFormSchema),
     defaultValues: {
@@ -83,6 +85,7 @@ export function PagesSheet({ occurrence, pages, onClose }: PagesSheetProps) {
             name={name}
             label={t(`reading.${name}`)}
             keyboardType="number-pad"
+            autoFocus={name === 'endPage' && isOnlyEndPageMissing}
             selectTextOnFocus
             onSubmitEditing={savePages}
           />
