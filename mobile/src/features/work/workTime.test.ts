@@ -16,6 +16,10 @@ function getWeek({ getRecords, services }: TestRuntime, firstWeekday = MONDAY) {
   return getWorkWeek(getRecords(), firstWeekday, services.clock.getNow());
 }
 
+function findDueKey(runtime: TestRuntime): string | undefined {
+  return findDueOccurrence(getWeek(runtime).occurrences, runtime.services.clock.getNow())?.key;
+}
+
 test('a pause does not count', async () => {
   const runtime = await planShift('2027-01-11T10:00');
   runtime.dispatch(startTimer('shift'));
@@ -54,7 +58,19 @@ test.each([
   ['12:00', undefined],
 ])('a check-in at %s for a 10:00 to 12:00 item starts %p', async (time, expectedKey) => {
   const runtime = await planShift(`2027-01-11T${time}`);
-  expect(findDueOccurrence(getWeek(runtime).occurrences, runtime.services.clock.getNow())?.key).toBe(
-    expectedKey,
-  );
+  expect(findDueKey(runtime)).toBe(expectedKey);
 });
+
+test.each([
+  ['2027-01-11T08:00', 'open'],
+  ['2027-01-11T09:55', 'shift'],
+  ['2027-01-12T05:00', undefined],
+])(
+  'with an Open item at 07:00 on 2027-01-11 as well, a check-in at %s starts %p',
+  async (now, expectedKey) => {
+    const runtime = await planShift(now);
+    const plan = { startDate: '2027-01-11', startTime: '07:00', durationMin: null };
+    runtime.commit([buildItemChange('open', { kind: 'work', ...plan })]);
+    expect(findDueKey(runtime)).toBe(expectedKey);
+  },
+);

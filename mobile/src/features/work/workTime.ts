@@ -34,12 +34,17 @@ export function sumTrackedMs(
   return getElapsedMs(intervals, nowMs, getDaySpan(fromDate, toDate));
 }
 
-/** The planned occurrence that a check-in at `nowMs` belongs to. */
+/** The planned occurrence that a check-in at `nowMs` belongs to: of several, the one with the nearest start. */
 export function findDueOccurrence(occurrences: Occurrence[], nowMs: number): Occurrence | undefined {
-  return occurrences.find((occurrence) => {
+  const candidates = occurrences.flatMap((occurrence) => {
     const span = occurrence.status === 'planned' ? getPlannedSpan(occurrence) : null;
-    return span !== null && nowMs >= span.startMs - EARLY_CHECK_IN_MS && nowMs < span.endMs;
+    if (!span) return [];
+    // An Open item has no planned end, so it is due for the rest of its day.
+    const isOpenToday = occurrence.durationMin === null && occurrence.startDate === getLocalDate(nowMs);
+    const isDue = nowMs >= span.startMs - EARLY_CHECK_IN_MS && (nowMs < span.endMs || isOpenToday);
+    return isDue ? [{ occurrence, offsetMs: Math.abs(nowMs - span.startMs) }] : [];
   });
+  return candidates.sort((first, second) => first.offsetMs - second.offsetMs)[0]?.occurrence;
 }
 
 export interface WorkWeek {
