@@ -38,7 +38,8 @@ function waitForItemCount(page: Page, itemCount: number): Promise<number> {
     const { store } = window.kadran;
     return new Promise<number>((resolve) =>
       store.subscribe(() => {
-        if (store.getState().records.tables.item.shardNameById.size === expectedCount) resolve(Date.now());
+        if (store.getState().records.tables.item.shardNameById.listIds().length === expectedCount)
+          resolve(Date.now());
       }),
     );
   }, itemCount);

@@ -9,7 +9,7 @@ import { selectOutbox } from '@/features/sync/pendingRecords';
 import { finishOccurrence } from '@/features/timers/timerActions';
 import type { ApiSchemas } from '@/lib/api/client';
 import { observeStore } from '@/lib/observeStore';
-import { listRecords } from '@/lib/records/queries';
+import { getData, listRecords } from '@/lib/records/queries';
 import type { RecordChange } from '@/lib/records/types';
 import { DAY_MS, MINUTE_MS } from '@/lib/time/localDate';
 import { buildItemChange, type TestRuntime } from '@dev/testing/createTestRuntime';
@@ -210,6 +210,49 @@ test('a skipped record arrives after an update that changes the schemas', async 
   expect(getSyncState(updatedDevice).checkpoint?.skipped).toBeNull();
 });
 
+/** B holds a copy of an item whose latest version, with other notes, it cannot read. */
+async function createPairWithUnreadableItem(): Promise<[TestRuntime, TestRuntime]> {
+  const [deviceA, deviceB] = await createDevicePair();
+  deviceA.commit([buildItemChange('call')]);
+  await syncDevices(deviceA, deviceB);
+  deviceA.commit([buildItemChange('call', { notes: 'From A' })]);
+  addUnknownField(deviceB, 'call');
+  await syncDevices(deviceA, deviceB);
+  return [deviceA, deviceB];
+}
+
+test('an edit of an older copy keeps the changes that a newer release made', async () => {
+  const [deviceA, deviceB] = await createPairWithUnreadableItem();
+  const restartedDevice = await restartDevice(deviceB);
+  // This server has no `colour` field, so it is removed on the way.
+  let pushedColour: unknown;
+  const { fetch } = restartedDevice.services.network;
+  interceptRequests(restartedDevice, async (request, sendRequest) => {
+    if (request.method !== 'POST') return sendRequest();
+    const body = JSON.stringify(await request.json(), (name, value: unknown) => {
+      if (name !== 'colour') return value;
+      pushedColour = value;
+    });
+    return fetch(new Request(request.url, { method: 'POST', headers: request.headers, body }));
+  });
+
+  restartedDevice.commit([buildItemChange('call', { title: 'From B' })]);
+  await syncDevices(restartedDevice, deviceA);
+
+  expect(pushedColour).toBe('red');
+  expect(getData(deviceA.getRecords(), 'item', 'call')).toMatchObject({ title: 'From B', notes: 'From A' });
+});
+
+test('an older copy is replaced after an update that changes the schemas', async () => {
+  const [, deviceB] = await createPairWithUnreadableItem();
+
+  const skipped = { ...getSyncState(deviceB).checkpoint?.skipped, schemaHash: 0 };
+  const updatedDevice = await restartWithCheckpoint(deviceB, { skipped });
+  await syncDevices(updatedDevice);
+
+  expect(getData(updatedDevice.getRecords(), 'item', 'call')?.notes).toBe('From A');
+});
+
 test('an invalid cursor makes the device push what the server has lost', async () => {
   const [deviceA, deviceB] = await createDevicePair();
   deviceA.commit([buildItemChange('lost')]);
@@ -225,14 +268,14 @@ test('an invalid cursor makes the device push what the server has lost', async (
   expect(getTitle(deviceB, 'lost')).toBe('lost');
 });
 
-test('a damaged shard is refilled from the server', async () => {
+test('a damaged shard is refilled from the server, even if the launch that found it did not sync', async () => {
   const [device] = await createDevicePair();
   device.commit([buildItemChange('call')]);
   await syncDevices(device);
   await device.database.flush();
   await device.services.storage.setItem('kadran/default/records/item/2027-01-11', '{"format');
 
-  const restartedDevice = await restartDevice(device);
+  const restartedDevice = await restartDevice(await restartDevice(device));
   await syncDevices(restartedDevice);
 
   expect(getTitle(restartedDevice, 'call')).toBe('call');

@@ -7,6 +7,7 @@ import { selectLanguage } from '@/features/settings/profile';
 import { i18n } from '@/lib/i18n/i18n';
 import { observeStore } from '@/lib/observeStore';
 import { deviceChanged, deviceSchema } from '@/lib/storage/deviceSlice';
+import { readMirroredValue, writeMirroredValue } from '@/lib/storage/mirroredValues';
 import { storageStateChanged } from '@/lib/storage/storageSlice';
 import type { Services } from '@/services/Services';
 
@@ -37,32 +38,37 @@ export function createRuntime(services: Services): Runtime {
   let markReady = () => {};
   const ready = new Promise<void>((resolve) => (markReady = resolve));
   let isOpen = false;
+  let opening: Promise<void> | null = null;
 
   async function openStorage(): Promise<void> {
     const [storedDevice, preferences] = await Promise.all([
-      database.readValue('device', 'device', deviceSchema),
+      readMirroredValue(database, 'device', deviceSchema),
       database.readValue('device', 'preferences', preferencesSchema),
     ]);
     if (preferences) store.dispatch(preferencesChanged(preferences));
     store.dispatch(deviceChanged(storedDevice ?? { deviceId: services.system.createId() }));
     await database.openNamespace(store.getState().device.namespace);
-    if (!storedDevice) database.writeValue('device', 'device', store.getState().device);
-    for (const name of ['device', 'preferences'] as const) {
-      observeStore(
-        store,
-        (state) => state[name],
-        (value) => database.writeValue('device', name, value),
-      );
-    }
+    if (!storedDevice) writeMirroredValue(database, 'device', store.getState().device);
+    observeStore(
+      store,
+      (state) => state.device,
+      (device) => writeMirroredValue(database, 'device', device),
+    );
+    observeStore(
+      store,
+      (state) => state.preferences,
+      (value) => database.writeValue('device', 'preferences', value),
+    );
     isOpen = true;
   }
 
   async function loadStorage(): Promise<void> {
     try {
-      await (isOpen ? database.loadHistory() : openStorage());
+      await (isOpen ? database.loadHistory() : (opening ??= openStorage()));
       store.dispatch(storageStateChanged({ loadState: 'ready' }));
       markReady();
     } catch (error) {
+      opening = null;
       database.reportReadError(error);
     }
   }

@@ -43,13 +43,11 @@ export interface ThunkDependencies {
 export type AppThunk<Result = void> = ThunkAction<Result, RootState, ThunkDependencies, UnknownAction>;
 
 function createPersistenceMiddleware(database: Database): Middleware<object, RootState> {
-  return (store) => (next) => (action) => {
-    const previousRecords = store.getState().records;
-    const result = next(action);
-    if (recordsMerged.match(action))
-      database.trackChanges(previousRecords, store.getState().records, action.payload);
-    if (recordsReplaced.match(action)) database.trackChanges(previousRecords, store.getState().records, []);
-    return result;
+  // Runs before the reducer, so that subscribers can already read the points of a new track chunk.
+  return () => (next) => (action) => {
+    if (recordsMerged.match(action)) database.trackMerge(action.payload);
+    if (recordsReplaced.match(action)) database.trackReplacement(action.payload);
+    return next(action);
   };
 }
 

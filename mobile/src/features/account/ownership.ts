@@ -21,18 +21,21 @@ export type Owner = z.infer<typeof ownerSchema>;
 export type Account = z.infer<typeof accountSchema>;
 export type Session = z.infer<typeof sessionSchema>;
 
-/** Returns the namespace whose records `session` may sync. Unless it is `openNamespace`, the user is asked first. */
+/**
+ * Returns the namespace whose records `session` may sync, or null if it needs a new one.
+ * Unless it is `openNamespace`, the user is asked first.
+ */
 export function chooseNamespace(
   { ownerByNamespace }: Account,
   openNamespace: string,
   { userId, email }: Session,
-): string {
+): string | null {
   const findNamespace = (isMatch: (owner: Owner) => boolean) =>
     Object.entries(ownerByNamespace).find(([, owner]) => isMatch(owner))?.[0];
   return (
     findNamespace((owner) => owner.userId === userId) ??
     // A proven address has one account at a time, so a new userId means that the former account was deleted.
     findNamespace((owner) => email !== null && owner.email === email) ??
-    (ownerByNamespace[openNamespace]?.userId ? userId : openNamespace)
+    (ownerByNamespace[openNamespace]?.userId ? null : openNamespace)
   );
 }

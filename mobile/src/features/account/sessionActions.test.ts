@@ -79,3 +79,19 @@ test('a late 401 for an earlier session leaves the current one alone', async () 
 
   expect(getSession(runtime)).toBe(SESSION);
 });
+
+test.each(['device', 'account'])("a damaged %s value keeps the second account's session", async (name) => {
+  const runtime = await createTestRuntime();
+  const secondSession = { token: 'second-token', userId: 'bob', email: 'bob@example.test' };
+  await runtime.dispatch(startSession(SESSION));
+  await runtime.dispatch(signOut(SESSION));
+  await runtime.dispatch(startSession(secondSession));
+  await runtime.database.flush();
+  await runtime.services.storage.setItem(`kadran/${name}`, '{"format');
+
+  const restartedRuntime = await restartRuntime(runtime);
+  await restartedRuntime.dispatch(loadAccount());
+
+  expect(restartedRuntime.store.getState().device).toEqual(runtime.store.getState().device);
+  expect(getSession(restartedRuntime)).toEqual(secondSession);
+});

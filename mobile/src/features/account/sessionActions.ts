@@ -1,5 +1,6 @@
 import { resetSyncState } from '@/features/sync/checkpoint';
 import { sessionChanged, syncStateChanged } from '@/features/sync/syncSlice';
+import { readMirroredValue, writeMirroredValue } from '@/lib/storage/mirroredValues';
 import type { AppThunk, RootState } from '@/shell/store';
 
 import { createAuthorization, hasErrorCode, readReply } from './apiReplies';
@@ -28,7 +29,7 @@ export function selectOwner(state: RootState): Owner | undefined {
 export function updateAccount(fields: Partial<Account>): AppThunk {
   return (dispatch, getState, { database }) => {
     const account = { ...selectAccount(getState()), ...fields };
-    database.writeValue('device', ACCOUNT_VALUE_NAME, account);
+    writeMirroredValue(database, ACCOUNT_VALUE_NAME, account);
     dispatch(syncStateChanged({ account }));
   };
 }
@@ -62,7 +63,7 @@ export function expireSession(session: Session): AppThunk {
 /** Restores the account and its session at launch. Leaves `account` null if it must be tried again. */
 export function loadAccount(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { database, services }) => {
-    const account = (await database.readValue('device', ACCOUNT_VALUE_NAME, accountSchema)) ?? NO_ACCOUNT;
+    const account = (await readMirroredValue(database, ACCOUNT_VALUE_NAME, accountSchema)) ?? NO_ACCOUNT;
     // The iOS keychain outlives an uninstall, so a stored token alone is not a sign-in.
     const isSignedIn = account.signInState === 'signedIn';
     let session: Session | undefined;
@@ -92,7 +93,7 @@ export function startSession(session: Session): AppThunk<Promise<void>> {
     await services.secureStorage.setItem(SESSION_KEY, JSON.stringify(session));
     const openNamespace = getState().device.namespace;
     const namespace = chooseNamespace(selectAccount(getState()), openNamespace, session);
-    if (namespace !== openNamespace) await database.openNamespace(namespace);
+    if (namespace !== openNamespace) await database.openNamespace(namespace ?? services.system.createId());
     dispatch(assignOwner({ userId: session.userId, email: session.email }));
     // The owner is saved before the first push, so that no other account can adopt these records.
     await Promise.all([database.flush(), database.loadHistory()]);

@@ -6,10 +6,11 @@ import { ListRow } from '@/components/ui/ListRow';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { useFormatter } from '@/contexts/FormatterContext';
 import { useAppSelector } from '@/hooks/useStore';
+import { getRecordKey } from '@/lib/records/queries';
 import type { StoredRecord } from '@/lib/records/types';
 import { getLocalDate } from '@/lib/time/localDate';
 
-import { getRecordKey, selectOutbox } from './pendingRecords';
+import { selectOutbox } from './pendingRecords';
 
 const MAX_ROW_COUNT = 5;
 

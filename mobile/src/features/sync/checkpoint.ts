@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { listStoredRecords } from '@/lib/records/queries';
 import { recordsReplaced } from '@/lib/records/recordsSlice';
 import { definitions } from '@/lib/records/schemas';
+import { DAMAGE_FLAG_NAME } from '@/lib/storage/StorageReader';
 import type { AppThunk } from '@/shell/store';
 
 import { throwIfCancelled, type SyncRun } from './syncRun';
@@ -59,10 +60,13 @@ export async function loadCheckpoint(run: SyncRun): Promise<Checkpoint> {
   const loaded = run.getState().sync.checkpoint;
   if (loaded) return loaded;
   const stored = await run.database.readValue('owner', VALUE_NAME, checkpointSchema);
+  const hasDamagedShard = await run.database.readValue('owner', DAMAGE_FLAG_NAME, z.boolean());
   throwIfCancelled(run);
   if (stored?.userId !== run.session.userId) return resetCheckpoint(run);
-  if (run.getState().storage.hasDamagedData) {
-    return saveCheckpoint(run, { ...stored, cursor: '', skipped: null });
+  if (hasDamagedShard) {
+    const checkpoint = saveCheckpoint(run, { ...stored, cursor: '', skipped: null });
+    run.database.writeValue('owner', DAMAGE_FLAG_NAME, null);
+    return checkpoint;
   }
   if (stored.skipped && stored.skipped.schemaHash !== getSchemaHash()) {
     return saveCheckpoint(run, { ...stored, cursor: stored.skipped.cursor, skipped: null });

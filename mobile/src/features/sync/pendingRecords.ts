@@ -1,5 +1,6 @@
 import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
 
+import { getRecordKey } from '@/lib/records/queries';
 import type { Records, RecordTable, Shard, StoredRecord } from '@/lib/records/types';
 import type { RootState } from '@/shell/store';
 
@@ -8,10 +9,6 @@ import type { RejectionCode } from './syncSlice';
 export interface RejectedRecord {
   record: StoredRecord;
   code: RejectionCode;
-}
-
-export function getRecordKey({ collection, id }: { collection: string; id: string }): string {
-  return `${collection}/${id}`;
 }
 
 const listPendingInShard = weakMapMemoize((shard: Shard) =>

@@ -1,10 +1,10 @@
 import type { ApiSchemas } from '@/lib/api/client';
-import { getStoredRecord } from '@/lib/records/queries';
+import { getRecordKey, getStoredRecord } from '@/lib/records/queries';
 import { recordsReplaced } from '@/lib/records/recordsSlice';
 import type { StoredRecord } from '@/lib/records/types';
 import { toIsoInstant } from '@/lib/time/localDate';
 
-import { getRecordKey, selectOutbox } from './pendingRecords';
+import { selectOutbox } from './pendingRecords';
 import { sendSyncRequest, type SyncRun } from './syncRun';
 import { recordsRejected, syncStateChanged, type Rejection } from './syncSlice';
 import { mergeWireRecords, toWireRecord, type WireRecord } from './wireRecords';

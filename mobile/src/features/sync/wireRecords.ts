@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { ApiSchemas } from '@/lib/api/client';
 import { isNewer } from '@/lib/records/mergeRecords';
 import { getStoredRecord } from '@/lib/records/queries';
-import { recordsMerged } from '@/lib/records/recordsSlice';
+import { recordsMerged, recordsReplaced } from '@/lib/records/recordsSlice';
 import { getDataSchema } from '@/lib/records/schemas';
 import { COLLECTIONS, type StoredRecord } from '@/lib/records/types';
 import type { AppThunk } from '@/shell/store';
@@ -15,16 +15,16 @@ const envelopeSchema = z.object({
   id: z.string(),
   updatedAt: z.iso.datetime({ offset: true }),
   deviceId: z.string(),
-  data: z.unknown(),
+  data: z.record(z.string(), z.unknown()).nullable(),
 });
 
-export function toWireRecord({ isPending: _isPending, ...record }: StoredRecord): WireRecord {
-  return { ...record, deleted: record.data === null };
+export function toWireRecord({ isPending: _isPending, unreadableData, ...record }: StoredRecord): WireRecord {
+  return { ...record, data: unreadableData ?? record.data, deleted: record.data === null } as WireRecord;
 }
 
 /**
  * Merges the server's records that win against the local ones. `hasSkipped` reports those that this release
- * cannot read: an unknown collection, field or value.
+ * cannot read: an unknown collection, field or value. A local copy keeps such data as `unreadableData`.
  */
 export function mergeWireRecords(
   wireRecords: unknown[],
@@ -32,20 +32,31 @@ export function mergeWireRecords(
   return (dispatch, getState) => {
     const { records } = getState();
     const newerRecords: StoredRecord[] = [];
+    const rereadRecords: StoredRecord[] = [];
     let hasSkipped = false;
     for (const wireRecord of wireRecords) {
       const record = envelopeSchema.safeParse(wireRecord).data;
-      // A pull repeats this device's own pushes, which need no validation, render or write.
-      if (record && !isNewer(record, getStoredRecord(records, record.collection, record.id))) continue;
-      if (
-        record &&
-        (record.data === null || getDataSchema(record.collection).safeParse(record.data).success)
-      ) {
-        newerRecords.push({ ...record, isPending: false } as StoredRecord);
-      } else {
+      if (!record) {
         hasSkipped = true;
+        continue;
+      }
+      const { collection, id, data } = record;
+      const local = getStoredRecord(records, collection, id);
+      const isNewVersion = isNewer(record, local);
+      // A pull repeats this device's own pushes, which need no validation, render or write.
+      if (!isNewVersion && (!local?.unreadableData || isNewer(local, record))) continue;
+      if (data === null || getDataSchema(collection).safeParse(data).success) {
+        (isNewVersion ? newerRecords : rereadRecords).push({ ...record, isPending: false } as StoredRecord);
+        continue;
+      }
+      hasSkipped = true;
+      // The store's copy of a track chunk has no points, so merging it would erase the stored ones.
+      if (local?.data && collection !== 'trackChunk') {
+        const { updatedAt, deviceId } = record;
+        newerRecords.push({ ...local, updatedAt, deviceId, isPending: false, unreadableData: data });
       }
     }
+    if (rereadRecords.length > 0) dispatch(recordsReplaced(rereadRecords));
     if (newerRecords.length > 0) dispatch(recordsMerged(newerRecords));
     return { mergedCount: newerRecords.length, hasSkipped };
   };

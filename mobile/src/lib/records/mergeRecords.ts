@@ -1,4 +1,5 @@
-import { getData, getStoredRecord } from './queries';
+import { getData, getRecordKey, getStoredRecord } from './queries';
+import { ShardIndex } from './ShardIndex';
 import { getShardName } from './shardNames';
 import {
   COLLECTIONS,
@@ -9,7 +10,7 @@ import {
   type StoredRecord,
 } from './types';
 
-const EMPTY_TABLE: RecordTable = { shards: new Map(), shardNameById: new Map() };
+const EMPTY_TABLE: RecordTable = { shards: new Map(), shardNameById: new ShardIndex() };
 
 export const EMPTY_RECORDS: Records = {
   tables: Object.fromEntries(COLLECTIONS.map((collection) => [collection, EMPTY_TABLE])) as Records['tables'],
@@ -22,6 +23,17 @@ export function isNewer(record: RecordStamp, other: RecordStamp | undefined): bo
   if (!other) return true;
   const differenceMs = Date.parse(record.updatedAt) - Date.parse(other.updatedAt);
   return differenceMs > 0 || (differenceMs === 0 && record.deviceId > other.deviceId);
+}
+
+/** The versions among `incomingRecords` that a merge into `records` stores. */
+export function listWinningRecords(records: Records, incomingRecords: StoredRecord[]): StoredRecord[] {
+  const winnerByKey = new Map<string, StoredRecord>();
+  for (const record of incomingRecords) {
+    const key = getRecordKey(record);
+    const current = winnerByKey.get(key) ?? getStoredRecord(records, record.collection, record.id);
+    if (isNewer(record, current)) winnerByKey.set(key, record);
+  }
+  return [...winnerByKey.values()];
 }
 
 type ReplaceRule = (incoming: StoredRecord, current: StoredRecord | undefined) => boolean;
@@ -64,10 +76,7 @@ function mergeTable(
   if (copiedShards.size === 0) return table;
   const shards = new Map<string, Shard>(table.shards);
   copiedShards.forEach((shard, shardName) => shards.set(shardName, shard));
-  if (newShardNameById.size === 0) return { shards, shardNameById: table.shardNameById };
-  const shardNameById = new Map(table.shardNameById);
-  newShardNameById.forEach((shardName, id) => shardNameById.set(id, shardName));
-  return { shards, shardNameById };
+  return { shards, shardNameById: table.shardNameById.addEntries(newShardNameById) };
 }
 
 function isOpenTodo(records: Pick<Records, 'tables'>, itemId: string): boolean {

@@ -5,6 +5,10 @@ import type { Collection, LiveRecord, RecordData, Records, RecordTable, Shard, S
 
 type TableSource = Pick<Records, 'tables'>;
 
+export function getRecordKey({ collection, id }: { collection: string; id: string }): string {
+  return `${collection}/${id}`;
+}
+
 /** Returns a record or its tombstone. */
 export function getStoredRecord<C extends Collection>(
   records: TableSource,

@@ -28,7 +28,7 @@ export function recordsReducer(state: Records = EMPTY_RECORDS, action: UnknownAc
   }
   if (historyLoaded.match(action)) {
     const loaded = { ...mergeTables(state, action.payload, isNewer), isHistoryLoaded: true };
-    return updateOpenTodoIds(loaded, loaded.tables.item.shardNameById.keys());
+    return updateOpenTodoIds(loaded, loaded.tables.item.shardNameById.listIds());
   }
   return state;
 }

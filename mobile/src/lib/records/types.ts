@@ -1,5 +1,7 @@
 import type { ApiSchemas } from '@/lib/api/client';
 
+import type { ShardIndex } from './ShardIndex';
+
 /** The OpenAPI component that describes each collection's `data`. */
 export const SCHEMA_NAME_BY_COLLECTION = {
   item: 'Item',
@@ -40,9 +42,15 @@ export interface RecordStamp {
   deviceId: string;
 }
 
-/** Null `data` is a tombstone. `isPending` means that the server has not confirmed this version. */
-export type StoredRecord<C extends Collection = Collection> = RecordChange<C> &
-  RecordStamp & { isPending: boolean };
+interface SyncFields {
+  /** The server has not confirmed this version. */
+  isPending: boolean;
+  /** This version's real data, if only a later release can read it. `data` is then the last readable copy. */
+  unreadableData?: Record<string, unknown>;
+}
+
+/** Null `data` is a tombstone. */
+export type StoredRecord<C extends Collection = Collection> = RecordChange<C> & RecordStamp & SyncFields;
 
 /** A record that is not deleted. */
 export interface LiveRecord<C extends Collection> {
@@ -54,7 +62,7 @@ export type Shard = ReadonlyMap<string, StoredRecord>;
 
 export interface RecordTable {
   shards: ReadonlyMap<string, Shard>;
-  shardNameById: ReadonlyMap<string, string>;
+  shardNameById: ShardIndex;
 }
 
 export interface Records {

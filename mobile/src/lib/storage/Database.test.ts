@@ -155,8 +155,8 @@ test('data in a newer format blocks the app and is left untouched', async () => 
   );
   await loadStorage();
   store.dispatch(commitChanges([buildItemChange('a')]));
-  await database.flush();
 
+  await expect(database.flush()).rejects.toThrow('formatVersion 2');
   expect(store.getState().storage.loadState).toBe('newerFormat');
   expect([...textByKey]).toEqual(expectedEntries);
 });

@@ -1,121 +1,106 @@
 import type { Dispatch } from '@reduxjs/toolkit';
 import type { z } from 'zod';
 
-import { getStoredRecord } from '@/lib/records/queries';
+import { listWinningRecords } from '@/lib/records/mergeRecords';
 import { historyLoaded, namespaceOpened, shardsLoaded } from '@/lib/records/recordsSlice';
 import { getDataSchema } from '@/lib/records/schemas';
-import {
-  COLLECTIONS,
-  type Records,
-  type Shard,
-  type StoredRecord,
-  type TrackPoint,
-} from '@/lib/records/types';
+import type { Records, StoredRecord, TrackPoint } from '@/lib/records/types';
 import { getLocalDate } from '@/lib/time/localDate';
 import type { Services } from '@/services/Services';
 
-import {
-  buildLaunchIndex,
-  getShardPath,
-  launchIndexSchema,
-  listLaunchShardPaths,
-  parseShardPath,
-  type ShardPath,
-} from './launchIndex';
-import { planShardWrites } from './shardWrites';
-import { decodeShard, decodeValue, encodeValue, NewerFormatError } from './storageFormat';
+import { LAUNCH_INDEX_NAME, launchIndexSchema, listLaunchShardPaths, type ShardPath } from './launchIndex';
+import { NewerFormatError } from './storageFormat';
+import { getChunkKey, getValueKey, type ValueScope } from './storageKeys';
+import { StorageReader } from './StorageReader';
 import { storageStateChanged } from './storageSlice';
+import { WriteBuffer } from './WriteBuffer';
 
 const RETRY_DELAY_MS = 5000;
-const HISTORY_BATCH_SIZE = 25;
 
 interface RecordStore {
   getState: () => { records: Records };
   dispatch: Dispatch;
 }
 
-/** `device` values belong to the phone; `owner` values belong to the open namespace. */
-export type ValueScope = 'device' | 'owner';
+interface OpenNamespace {
+  name: string;
+  loadedPaths: Set<ShardPath>;
+  historyLoad: Promise<void> | null;
+}
 
-/** Loads the store's records from key-value storage and writes back the shards that change. */
+/** Keeps the store's records and key-value storage in step: decides what is read and written, and when. */
 export class Database {
-  private namespace = '';
-  private loadedPaths = new Set<ShardPath>();
-  private historyLoad: Promise<void> | null = null;
-  private lastFlush: Promise<unknown> = Promise.resolve();
+  private readonly reader: StorageReader;
+  private readonly buffer: WriteBuffer;
+  private namespace: OpenNamespace = { name: '', loadedPaths: new Set(), historyLoad: null };
+  private lastTask: Promise<unknown> = Promise.resolve();
   private isFlushScheduled = false;
-  private hasNewerFormat = false;
-  private savedLaunchIndex = '';
-  /** Shards with unsaved changes, mapped to their content at the last save. */
-  private readonly dirtyShards = new Map<ShardPath, Shard | undefined>();
-  /** Unsaved text by storage key; null removes the key. */
-  private readonly unsavedChunks = new Map<string, string | null>();
-  private readonly unsavedValues = new Map<string, string | null>();
+  private retryTimeoutId: ReturnType<typeof setTimeout> | undefined;
+  /** Blocks every write once it is set. */
+  private newerFormatError: NewerFormatError | null = null;
 
   constructor(
     private readonly services: Pick<Services, 'storage' | 'clock'>,
     private readonly store: RecordStore,
-  ) {}
+  ) {
+    this.buffer = new WriteBuffer(services.storage);
+    this.reader = new StorageReader(services.storage, () =>
+      store.dispatch(storageStateChanged({ hasDamagedData: true })),
+    );
+  }
 
-  /** Saves the open namespace, then replaces the store's records with what today's wheel needs from `namespace`. */
-  async openNamespace(namespace: string): Promise<void> {
-    await this.historyLoad;
-    await this.flush();
-    const index = (await this.readKey(`kadran/${namespace}/values/launchIndex`, launchIndexSchema)) ?? {
-      shardPaths: [],
-      openTodoIds: [],
-    };
-    const paths = listLaunchShardPaths(getLocalDate(this.services.clock.getNow()), index);
-    const records = await this.readShards(paths, namespace);
-    // An edit made during a flush is not part of it, and would be lost with the store's records.
-    do await this.flush();
-    while (this.dirtyShards.size > 0);
-    this.namespace = namespace;
-    this.loadedPaths = new Set(paths);
-    this.historyLoad = null;
-    this.savedLaunchIndex = encodeValue(index);
-    this.store.dispatch(namespaceOpened({ namespace, records, openTodoIds: index.openTodoIds }));
+  /** Saves the open namespace, then replaces the store's records with what today's wheel needs from `name`. */
+  openNamespace(name: string): Promise<void> {
+    return this.runExclusively(async () => {
+      await this.saveChanges();
+      const indexKey = getValueKey(name, 'owner', LAUNCH_INDEX_NAME);
+      const index = (await this.readKey(indexKey, launchIndexSchema)) ?? { shardPaths: [], openTodoIds: [] };
+      const paths = listLaunchShardPaths(getLocalDate(this.services.clock.getNow()), index);
+      const records = await this.reader.readShards(name, paths);
+      // An edit made meanwhile would be lost with the store's records.
+      while (this.buffer.listDirtyPaths().length > 0) await this.saveChanges();
+      this.namespace = { name, loadedPaths: new Set(paths), historyLoad: null };
+      this.store.dispatch(namespaceOpened({ namespace: name, records, openTodoIds: index.openTodoIds }));
+    });
   }
 
   /** Loads the remaining shards, once per namespace. A failure blocks the app and can be retried. */
   loadHistory(): Promise<void> {
-    this.historyLoad ??= this.readHistory().catch((error: unknown) => {
-      this.historyLoad = null;
+    const { namespace } = this;
+    namespace.historyLoad ??= this.readHistory(namespace).catch((error: unknown) => {
+      namespace.historyLoad = null;
       this.reportReadError(error);
       throw error;
     });
-    return this.historyLoad;
+    return namespace.historyLoad;
   }
 
   reportReadError(error: unknown): void {
-    this.hasNewerFormat = error instanceof NewerFormatError;
-    this.store.dispatch(
-      storageStateChanged({ loadState: this.hasNewerFormat ? 'newerFormat' : 'readFailed' }),
-    );
+    if (error instanceof NewerFormatError) this.newerFormatError = error;
+    const loadState = this.newerFormatError ? 'newerFormat' : 'readFailed';
+    this.store.dispatch(storageStateChanged({ loadState }));
   }
 
-  /** Queues the shards that differ between two states, and the points of the chunks among `mergedRecords`. */
-  trackChanges(previous: Records, next: Records, mergedRecords: StoredRecord[]): void {
-    for (const collection of COLLECTIONS) {
-      if (previous.tables[collection] === next.tables[collection]) continue;
-      for (const [shardName, shard] of next.tables[collection].shards) {
-        const previousShard = previous.tables[collection].shards.get(shardName);
-        const path = getShardPath(collection, shardName);
-        if (shard !== previousShard && !this.dirtyShards.has(path)) this.dirtyShards.set(path, previousShard);
-      }
+  /** Call before the store merges `incomingRecords`. Queues the winners' shards and track points. */
+  trackMerge(incomingRecords: StoredRecord[]): void {
+    const winners = listWinningRecords(this.store.getState().records, incomingRecords);
+    for (const { collection, id, data } of winners) {
+      if (collection === 'trackChunk') this.buffer.addChunk(getChunkKey(this.namespace.name, id), data);
     }
-    for (const chunk of mergedRecords.filter(({ collection }) => collection === 'trackChunk')) {
-      const stored = getStoredRecord(next, 'trackChunk', chunk.id);
-      if (stored?.updatedAt === chunk.updatedAt && stored.deviceId === chunk.deviceId) {
-        this.unsavedChunks.set(this.getChunkKey(chunk.id), chunk.data && encodeValue(chunk.data));
-      }
-    }
+    this.trackReplacement(winners);
+  }
+
+  /** Call before the store is given `newRecords`. Queues their shards. */
+  trackReplacement(newRecords: StoredRecord[]): void {
+    const { records } = this.store.getState();
+    for (const record of newRecords) this.buffer.addRecord(records, record);
     this.scheduleFlush();
   }
 
   /** A track chunk in the store has no points; this reads them. */
   async readTrackPoints(chunkId: string): Promise<TrackPoint[]> {
-    return (await this.readKey(this.getChunkKey(chunkId), getDataSchema('trackChunk')))?.points ?? [];
+    const key = getChunkKey(this.namespace.name, chunkId);
+    return (await this.readKey(key, getDataSchema('trackChunk')))?.points ?? [];
   }
 
   /** Returns `record` complete, for a backup or a push: a track chunk gets its points back. */
@@ -126,145 +111,71 @@ export class Database {
 
   /** Reads data that is not a record and does not sync. Returns undefined if it is missing or damaged. */
   readValue<Value>(scope: ValueScope, name: string, schema: z.ZodType<Value>): Promise<Value | undefined> {
-    return this.readKey(this.getValueKey(scope, name), schema);
+    return this.readKey(getValueKey(this.namespace.name, scope, name), schema);
   }
 
   /** Queues `value`, which is saved after the record changes made before it. Null removes it. */
   writeValue(scope: ValueScope, name: string, value: unknown): void {
-    this.unsavedValues.set(this.getValueKey(scope, name), value === null ? null : encodeValue(value));
+    this.buffer.addValue(getValueKey(this.namespace.name, scope, name), value);
     this.scheduleFlush();
   }
 
   /** Resolves when everything queued so far is saved. Rejects if a write fails; it is then retried. */
   flush(): Promise<void> {
-    const flush = this.lastFlush.then(() => this.writeQueue());
-    this.lastFlush = flush.then(
-      () => this.store.dispatch(storageStateChanged({ hasWriteFailed: false })),
-      () => {
-        this.store.dispatch(storageStateChanged({ hasWriteFailed: true }));
-        setTimeout(() => this.scheduleFlush(), RETRY_DELAY_MS);
-      },
-    );
-    return flush;
+    return this.runExclusively(() => this.saveChanges());
+  }
+
+  /** Runs flushes and namespace switches one at a time, so that no write spans a switch. */
+  private runExclusively(runTask: () => Promise<void>): Promise<void> {
+    const task = this.lastTask.then(runTask);
+    this.lastTask = task.catch(() => {});
+    return task;
   }
 
   private scheduleFlush(): void {
     if (this.isFlushScheduled) return;
     this.isFlushScheduled = true;
-    void this.lastFlush.then(() => {
+    void this.runExclusively(() => {
       this.isFlushScheduled = false;
-      void this.flush();
+      return this.saveChanges();
     });
   }
 
-  private async writeQueue(): Promise<void> {
-    if (this.hasNewerFormat) return;
-    await this.loadDirtyShards();
-    // The queues are copied together, so that chunks, shards and values describe one moment.
-    const { records } = this.store.getState();
-    const savedShardByPath = new Map(this.dirtyShards);
-    const [chunks, values] = [new Map(this.unsavedChunks), new Map(this.unsavedValues)];
-    this.dirtyShards.clear();
+  private async saveChanges(): Promise<void> {
+    if (this.newerFormatError) throw this.newerFormatError;
+    clearTimeout(this.retryTimeoutId);
+    const { name, loadedPaths } = this.namespace;
     try {
-      await this.writeEntries(chunks, this.unsavedChunks);
-      for (const [path, text] of planShardWrites(savedShardByPath, records)) {
-        await this.writeKey(this.getShardKey(path), text);
+      // A shard is written whole, so it is read first. No `await` may separate the last check from the write.
+      for (let paths = this.listUnreadPaths(); paths.length > 0; paths = this.listUnreadPaths()) {
+        this.store.dispatch(shardsLoaded(await this.reader.readShards(name, paths)));
+        paths.forEach((path) => loadedPaths.add(path));
       }
-      if (savedShardByPath.size > 0) await this.writeLaunchIndex(records);
+      await this.buffer.writeChanges(name, this.store.getState().records);
     } catch (error) {
-      savedShardByPath.forEach((shard, path) => this.dirtyShards.set(path, shard));
+      this.retryTimeoutId = setTimeout(() => this.scheduleFlush(), RETRY_DELAY_MS);
+      this.store.dispatch(storageStateChanged({ hasWriteFailed: true }));
       throw error;
     }
-    await this.writeEntries(values, this.unsavedValues);
+    this.store.dispatch(storageStateChanged({ hasWriteFailed: false }));
   }
 
-  /** A shard is written whole, so it must be read first. */
-  private async loadDirtyShards(): Promise<void> {
-    const paths = [...this.dirtyShards.keys()].filter((path) => !this.loadedPaths.has(path));
-    if (paths.length === 0 || this.store.getState().records.isHistoryLoaded) return;
-    this.store.dispatch(shardsLoaded(await this.readShards(paths)));
-    paths.forEach((path) => this.loadedPaths.add(path));
-    await this.loadDirtyShards();
+  /** The dirty shards whose stored records are not in the store yet. */
+  private listUnreadPaths(): ShardPath[] {
+    if (this.store.getState().records.isHistoryLoaded) return [];
+    return this.buffer.listDirtyPaths().filter((path) => !this.namespace.loadedPaths.has(path));
   }
 
-  private async writeEntries(
-    entries: Map<string, string | null>,
-    queue: Map<string, string | null>,
-  ): Promise<void> {
-    for (const [key, text] of entries) {
-      await this.writeKey(key, text);
-      if (queue.get(key) === text) queue.delete(key);
-    }
+  private async readHistory(namespace: OpenNamespace): Promise<void> {
+    const storedPaths = await this.reader.listShardPaths(namespace.name);
+    const paths = storedPaths.filter((path) => !namespace.loadedPaths.has(path));
+    const records = await this.reader.readShards(namespace.name, paths);
+    // After a switch, `records` belong to another owner than the store's.
+    if (namespace !== this.namespace) return this.loadHistory();
+    this.store.dispatch(historyLoaded(records));
   }
 
-  private async writeLaunchIndex(records: Records): Promise<void> {
-    const text = encodeValue(buildLaunchIndex(records));
-    if (text !== this.savedLaunchIndex) await this.writeKey(this.getValueKey('owner', 'launchIndex'), text);
-    this.savedLaunchIndex = text;
-  }
-
-  private writeKey(key: string, text: string | null): Promise<void> {
-    return text === null ? this.services.storage.removeItem(key) : this.services.storage.setItem(key, text);
-  }
-
-  private async readHistory(): Promise<void> {
-    const prefix = this.getShardKey('');
-    const paths = (await this.services.storage.getAllKeys())
-      .filter((key) => key.startsWith(prefix))
-      .map((key) => key.slice(prefix.length))
-      .filter((path) => !this.loadedPaths.has(path));
-    const batches: StoredRecord[][] = [];
-    for (let index = 0; index < paths.length; index += HISTORY_BATCH_SIZE) {
-      batches.push(await this.readShards(paths.slice(index, index + HISTORY_BATCH_SIZE)));
-    }
-    this.store.dispatch(historyLoaded(batches.flat()));
-  }
-
-  private async readShards(paths: ShardPath[], namespace = this.namespace): Promise<StoredRecord[]> {
-    const prefix = this.getShardKey('', namespace);
-    const shards: StoredRecord[][] = [];
-    for (const [key, text] of await this.services.storage.multiGet(paths.map((path) => prefix + path))) {
-      if (text === null) continue;
-      const { records, isDamaged } = decodeShard(parseShardPath(key.slice(prefix.length)).collection, text);
-      if (isDamaged) await this.keepDamagedText(key, text);
-      shards.push(records);
-    }
-    return shards.flat();
-  }
-
-  private async readKey<Value>(key: string, schema: z.ZodType<Value>): Promise<Value | undefined> {
-    const queue = [this.unsavedChunks, this.unsavedValues].find((entries) => entries.has(key));
-    const text = queue ? queue.get(key) : await this.services.storage.getItem(key);
-    if (!text) return undefined;
-    const value = decodeValue(text, schema);
-    if (value === undefined) await this.keepDamagedText(key, text);
-    return value;
-  }
-
-  /** Copies unreadable text to a backup key before anything can overwrite it, and reports it once. */
-  private async keepDamagedText(key: string, text: string): Promise<void> {
-    const { storage } = this.services;
-    for (let copyIndex = 0; ; copyIndex += 1) {
-      const backupKey = `damaged/${key}/${copyIndex}`;
-      const keptText = await storage.getItem(backupKey);
-      if (keptText === text) return;
-      if (keptText === null) {
-        await storage.setItem(backupKey, text);
-        this.store.dispatch(storageStateChanged({ hasDamagedData: true }));
-        return;
-      }
-    }
-  }
-
-  private getShardKey(path: ShardPath, namespace = this.namespace): string {
-    return `kadran/${namespace}/records/${path}`;
-  }
-
-  private getChunkKey(chunkId: string): string {
-    return `kadran/${this.namespace}/chunks/${chunkId}`;
-  }
-
-  private getValueKey(scope: ValueScope, name: string): string {
-    return scope === 'device' ? `kadran/${name}` : `kadran/${this.namespace}/values/${name}`;
+  private readKey<Value>(key: string, schema: z.ZodType<Value>): Promise<Value | undefined> {
+    return this.reader.readKey(key, schema, this.buffer.getUnsavedText(key));
   }
 }

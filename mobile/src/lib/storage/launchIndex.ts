@@ -8,6 +8,8 @@ import { addDays, type LocalDate } from '@/lib/time/localDate';
 /** `<collection>/<shard name>`. */
 export type ShardPath = string;
 
+export const LAUNCH_INDEX_NAME = 'launchIndex';
+
 const PLANNING_COLLECTIONS = ['item', 'occurrenceOverride', 'occurrenceStatus', 'timer'] as const;
 const LAUNCH_RANGE_DAYS = 8;
 

@@ -19,6 +19,7 @@ const entrySchema = z.object({
   deviceId: z.string(),
   isPending: z.boolean(),
   data: z.unknown(),
+  unreadableData: z.record(z.string(), z.unknown()).optional(),
 });
 
 export function encodeValue(value: unknown): string {
