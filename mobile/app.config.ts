@@ -2,7 +2,9 @@
 import type { ExpoConfig } from 'expo/config';
 import type { WithAndroidWidgetsParams } from 'react-native-android-widget';
 
+import germanTexts from './nativeTexts/de.json';
 import englishTexts from './nativeTexts/en.json';
+import turkishTexts from './nativeTexts/tr.json';
 
 const APPLICATION_ID = process.env.KADRAN_APPLICATION_ID || 'app.kadran.planner';
 const BUILD_NUMBER = Number(process.env.KADRAN_BUILD_NUMBER || 1);
@@ -12,7 +14,12 @@ const GOOGLE_IOS_CLIENT_ID =
   process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID || `${APPLICATION_ID}.apps.googleusercontent.com`;
 const BRAND_COLOR = '#5B51F0';
 const NOTIFICATION_ICON = './assets/notification-icon.png';
-const WIDGET = { name: 'DayWidget', description: englishTexts.android.widget_daywidget_description };
+const WIDGET_DESCRIPTIONS = {
+  en: englishTexts.android.widget_daywidget_description,
+  de: germanTexts.android.widget_daywidget_description,
+  tr: turkishTexts.android.widget_daywidget_description,
+};
+const WIDGET = { name: 'DayWidget', description: WIDGET_DESCRIPTIONS.en };
 
 if (!Number.isInteger(BUILD_NUMBER) || BUILD_NUMBER < 1)
   throw new Error(
@@ -52,6 +59,15 @@ const config: ExpoConfig = {
     appleTeamId: process.env.KADRAN_APPLE_TEAM_ID,
     config: { usesNonExemptEncryption: false },
     entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+    // The watch app uses its own user defaults (CA92.1); the widgets share the app group's (1C8F.1).
+    privacyManifests: {
+      NSPrivacyAccessedAPITypes: [
+        {
+          NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryUserDefaults',
+          NSPrivacyAccessedAPITypeReasons: ['CA92.1', '1C8F.1'],
+        },
+      ],
+    },
   },
   android: {
     package: APPLICATION_ID,
@@ -110,6 +126,7 @@ const config: ExpoConfig = {
     'expo-apple-authentication',
     ['react-native-nitro-google-signin', { iosUrlScheme: getGoogleUrlScheme(GOOGLE_IOS_CLIENT_ID) }],
     ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_KEY }],
+    ['./plugins/withWidgetResources', WIDGET_DESCRIPTIONS],
     [
       'expo-widgets',
       {

@@ -30,10 +30,24 @@ function checkTargets(directory: string): void {
     `${APPLICATION_ID}.widgets`,
   ]);
   assert.deepEqual(listMatches(project, /WKCompanionAppBundleIdentifier = "?([\w.]+)/g), [APPLICATION_ID]);
+  // The App Store rejects an embedded target whose version differs from the app's.
+  assert.equal(listMatches(project, /MARKETING_VERSION = "?([\d.]+)/g).length, 1);
   assert.match(project, /KadranWatch\.app in Embed Watch Content/);
   assert.match(project, /ExpoWidgetsTarget\.appex in Embed/);
   assert.match(readText(directory, 'ExpoWidgetsTarget/DayWidget.swift'), /\[\.systemSmall, \.systemMedium\]/);
   assert.match(readText(directory, 'ExpoWidgetsTarget/index.swift'), /WidgetLiveActivity\(\)/);
+}
+
+function checkWidgetResources(directory: string): void {
+  const project = readText(directory, 'Kadran.xcodeproj/project.pbxproj');
+  const [resourcesPhase] = /files = \([^)]*Localizable\.xcstrings in Resources[^)]*\)/.exec(project) ?? [''];
+  assert.match(resourcesPhase, /PrivacyInfo\.xcprivacy in Resources/);
+  assert.match(readText(directory, 'Kadran/PrivacyInfo.xcprivacy'), /1C8F\.1/);
+
+  const widgetSource = readText(directory, 'ExpoWidgetsTarget/DayWidget.swift');
+  const [description = ''] = listMatches(widgetSource, /\.description\("(.+)"\)/g);
+  const { strings } = JSON.parse(readText(directory, 'ExpoWidgetsTarget/Localizable.xcstrings'));
+  assert.deepEqual(Object.keys(strings[description].localizations).sort(), [...LANGUAGES].sort());
 }
 
 function checkCapabilities(directory: string): void {
@@ -69,6 +83,7 @@ function checkPermissions(directory: string): void {
 export function checkIosProject(projectDirectory: string): void {
   const directory = join(projectDirectory, 'ios');
   checkTargets(directory);
+  checkWidgetResources(directory);
   checkCapabilities(directory);
   checkPermissions(directory);
   const packages = listLinkedPackages('ios');

@@ -1,23 +1,25 @@
 import fc from 'fast-check';
 
 import { getOccurrence } from '@/features/items/occurrence';
-import type { ImportedEntry } from '@/features/sources/importedEntries';
+import { setPhoneCalendarsEnabled } from '@/features/sources/phoneCalendars';
+import { addSource } from '@/features/sources/sourceActions';
+import { buildClubSource } from '@/features/sources/sourceRecords';
 import { finishOccurrence, pauseTimer, startTimer } from '@/features/timers/timerActions';
 import { buildReopenChanges } from '@/features/timers/timerChanges';
 import { listActiveTimers } from '@/features/timers/timerState';
-import { buildWidgetArcs } from '@/features/widgets/widgetArcs';
-import { buildWidgetSnapshot } from '@/features/widgets/widgetSnapshot';
+import { startWidgets } from '@/features/widgets/startWidgets';
 import {
   buildItemChange,
   createTestRuntime,
   restartRuntime,
   type TestRuntime,
 } from '@dev/testing/createTestRuntime';
+import { buildExternalEvent, createSourcesRuntime } from '@dev/testing/sourcesRuntime';
 import { toSampleMs } from '@dev/testing/widgetSample';
 
 import protocolFixture from './protocolFixture.json';
 import { startWatch } from './startWatch';
-import { buildWatchState, type WatchCommand } from './watchProtocol';
+import type { WatchCommand } from './watchProtocol';
 
 function buildCommand(type: WatchCommand['type'], key: string, time: string): WatchCommand {
   return { id: `${type}-${key}-${time}`, type, key, atMs: toSampleMs(time) };
@@ -196,16 +198,27 @@ test('the state of an overfull plan fits the Data Layer’s 100 kB', async () =>
   expect(Buffer.byteLength(JSON.stringify(watch.getState()))).toBeLessThan(90_000);
 });
 
-test('events of the phone’s own calendars are not sent to the watch', async () => {
-  const { phone } = await createPhone();
-  const entries = [
-    { source: { type: 'device' }, color: 'work', range: { startMinute: 600, endMinute: 660 } },
-    { source: { type: 'ics' }, color: 'work', range: { startMinute: 900, endMinute: 960 } },
-  ] as ImportedEntry[];
-  const days = [{ startMs: 0, endMs: 0, arcs: buildWidgetArcs([], entries, []) }];
-  const snapshot = { ...buildWidgetSnapshot(phone.store.getState(), toSampleMs('12:00')), days };
-  expect(buildWatchState(snapshot, []).days[0]?.arcs).toMatchObject([
-    { isTrack: true },
-    { startMinute: 902 },
-  ]);
+test('the phone’s own calendars change the widget but not the watch’s state', async () => {
+  const phone = await createSourcesRuntime(() => Response.error());
+  const { watch, widgets } = phone.services;
+  startWatch(phone);
+  startWidgets(phone);
+  await Promise.all([watch.sendCommands(), widgets.requestRefresh()]);
+  const [expectedState, previousStrokes = []] = [watch.getState(), widgets.getEntry()?.strokes];
+
+  await phone.dispatch(setPhoneCalendarsEnabled(true));
+  await phone.waitForRefresh();
+  await Promise.all([watch.sendCommands(), widgets.requestRefresh()]);
+
+  expect(widgets.getEntry()?.strokes).toHaveLength(previousStrokes.length + 1);
+  expect(watch.getState()).toEqual(expectedState);
+});
+
+test('a followed club’s match is on the watch’s wheel', async () => {
+  const phone = await createSourcesRuntime(() => Response.json([buildExternalEvent()]));
+  startWatch(phone);
+  phone.dispatch(addSource(buildClubSource({ id: 'home', name: 'Home FC' })));
+  await phone.waitForRefresh();
+  await phone.services.watch.sendCommands();
+  expect(phone.services.watch.getState()?.days[0]?.arcs.at(-1)).toMatchObject({ startMinute: 1232 });
 });

@@ -1,27 +1,33 @@
-import { selectFormatter } from '@/features/settings/profile';
-import { startTimer } from '@/features/timers/timerActions';
-import type { TimerPhase } from '@/features/timers/timerPhases';
+import { skipCurrentPhase } from '@/features/focus/focusActions';
+import { buildAdjustRestChanges, buildSkipRestChanges } from '@/features/gym/workoutSession';
+import { pauseTimer, startTimer } from '@/features/timers/timerActions';
 import { listActiveTimers } from '@/features/timers/timerState';
+import { MINUTE_MS, SECOND_MS } from '@/lib/time/localDate';
 import { buildItemChange, createTestRuntime, type TestRuntime } from '@dev/testing/createTestRuntime';
-import { createSampleRuntime, toSampleMs } from '@dev/testing/widgetSample';
+import { toSampleMs } from '@dev/testing/widgetSample';
+import { buildEntry, startWorkout } from '@dev/testing/workouts';
 
-import { buildLockScreenCards } from './lockScreenCards';
 import { buildLockScreenContent } from './widgetContent';
 import { buildWidgetSnapshot } from './widgetSnapshot';
 
-function buildContent({ store, services }: TestRuntime, phases?: TimerPhase[]) {
-  const [state, nowMs] = [store.getState(), services.clock.getNow()];
-  const snapshot = buildWidgetSnapshot(state, nowMs);
-  if (phases) {
-    const sources = { timers: listActiveTimers(state.records), phases, entries: [] };
-    snapshot.lockScreenCards = buildLockScreenCards(sources, nowMs, selectFormatter(state));
-  }
-  return buildLockScreenContent(snapshot, nowMs);
+function buildContent({ store, services }: TestRuntime) {
+  const nowMs = services.clock.getNow();
+  return buildLockScreenContent(buildWidgetSnapshot(store.getState(), nowMs), nowMs);
 }
 
-function buildPhase(label: string, startTime: string, endTime: string): TimerPhase {
-  const span = { startMs: toSampleMs(startTime), endMs: toSampleMs(endTime) };
-  return { ...span, id: label, occurrenceKey: 'office', label, alertTitle: '', alertBody: '' };
+/** Starts a workout and completes its first set, which starts a rest of 90 seconds. */
+function startRest(runtime: TestRuntime) {
+  const session = startWorkout(runtime, 'push', [[buildEntry('bench-press', [{}, {}])]]);
+  session.toggleSets(0);
+  return session.readOccurrence();
+}
+
+/** Four rounds of 25 minutes with breaks of 5, from 09:00. */
+async function createFocusRuntime() {
+  const runtime = await createTestRuntime();
+  runtime.commit([buildItemChange('report', { kind: 'focus' })]);
+  runtime.dispatch(startTimer('report'));
+  return runtime;
 }
 
 test('the current event counts down and goes stale at its end', async () => {
@@ -63,19 +69,85 @@ test('an event across midnight has one card', async () => {
   expect(buildContent(runtime).cards).toHaveLength(1);
 });
 
-test('a rest countdown gives way to the stopwatch without the app', async () => {
-  const { activity, staleAtMs } = buildContent(await createSampleRuntime(), [
-    buildPhase('Rest', '14:39', '14:41'),
-  ]);
-  expect(activity.cards).toMatchObject([{ caption: 'Rest', clock: { type: 'countdown' } }]);
-  expect(staleAtMs).toBe(toSampleMs('14:41'));
-  expect(activity.staleCards).toMatchObject([{ clock: { type: 'stopwatch', baseMs: toSampleMs('13:00') } }]);
+describe('gym rest', () => {
+  test('the countdown is replaced by the stopwatch without the app', async () => {
+    const runtime = await createTestRuntime();
+    startRest(runtime);
+    const endMs = toSampleMs('09:00') + 90 * SECOND_MS;
+    expect(buildContent(runtime)).toMatchObject({
+      activity: {
+        cards: [{ caption: 'Rest', clock: { type: 'countdown', endMs }, url: 'kadran:///session/push' }],
+        staleCards: [{ clock: { type: 'stopwatch', baseMs: toSampleMs('09:00') } }],
+      },
+      staleAtMs: endMs,
+    });
+  });
+
+  test('an extended rest keeps its card id and delays the stopwatch', async () => {
+    const runtime = await createTestRuntime();
+    const occurrence = startRest(runtime);
+    const [restCard] = buildContent(runtime).cards;
+    runtime.commit(buildAdjustRestChanges(runtime.getRecords(), occurrence, 30, toSampleMs('09:00')));
+    expect(buildContent(runtime).cards).toMatchObject([
+      { id: restCard?.id, visibleUntilMs: toSampleMs('09:02') },
+      { visibleFromMs: toSampleMs('09:02') },
+    ]);
+  });
+
+  test('a skipped rest leaves only the stopwatch', async () => {
+    const runtime = await createTestRuntime();
+    const occurrence = startRest(runtime);
+    runtime.commit(buildSkipRestChanges(runtime.getRecords(), occurrence));
+    expect(buildContent(runtime).cards).toMatchObject([{ clock: { type: 'stopwatch' }, visibleFromMs: 0 }]);
+  });
+
+  test('the countdown precedes a stopwatch that started earlier', async () => {
+    const runtime = await createTestRuntime();
+    runtime.commit([buildItemChange('office')]);
+    runtime.dispatch(startTimer('office', toSampleMs('08:00')));
+    startRest(runtime);
+    expect(buildContent(runtime).activity.cards).toMatchObject([{ caption: 'Rest' }, { title: 'office' }]);
+  });
 });
 
-test('a focus round gives way to its break without the app', async () => {
-  const phases = [buildPhase('Focus', '14:30', '14:55'), buildPhase('Break', '14:55', '15:00')];
-  const { activity } = buildContent(await createSampleRuntime(), phases);
-  expect(activity).toMatchObject({ cards: [{ caption: 'Focus' }], staleCards: [{ caption: 'Break' }] });
+describe('focus rounds', () => {
+  test('a round is replaced by its break without the app', async () => {
+    expect(buildContent(await createFocusRuntime())).toMatchObject({
+      activity: {
+        cards: [{ caption: 'Round 1 of 4', clock: { endMs: toSampleMs('09:25') } }],
+        staleCards: [{ caption: 'Break', clock: { endMs: toSampleMs('09:30') } }],
+      },
+      staleAtMs: toSampleMs('09:25'),
+    });
+  });
+
+  test('each round and break has a card, followed by the stopwatch', async () => {
+    const { cards } = buildContent(await createFocusRuntime());
+    const startTimes = ['09:00', '09:25', '09:30', '09:55', '10:00', '10:25', '10:30', '10:55'];
+    expect(cards.map(({ visibleFromMs }) => visibleFromMs)).toEqual(
+      startTimes.map((time) => toSampleMs(time)),
+    );
+  });
+
+  test('a skipped round starts the break at once', async () => {
+    const runtime = await createFocusRuntime();
+    runtime.services.clock.advanceBy(10 * MINUTE_MS);
+    for (const { occurrence } of listActiveTimers(runtime.getRecords()))
+      runtime.dispatch(skipCurrentPhase(occurrence));
+    expect(buildContent(runtime).activity.cards).toMatchObject([
+      { caption: 'Break', clock: { startMs: toSampleMs('09:10'), endMs: toSampleMs('09:15') } },
+    ]);
+  });
+
+  test('a pause removes the countdowns, and resuming delays them by its length', async () => {
+    const runtime = await createFocusRuntime();
+    runtime.services.clock.advanceBy(10 * MINUTE_MS);
+    runtime.dispatch(pauseTimer('report'));
+    expect(buildContent(runtime).cards).toMatchObject([{ caption: 'Paused', clock: { text: '10:00' } }]);
+    runtime.services.clock.advanceBy(7 * MINUTE_MS);
+    runtime.dispatch(startTimer('report'));
+    expect(buildContent(runtime).staleAtMs).toBe(toSampleMs('09:32'));
+  });
 });
 
 test('the Live Activity’s state stays under 4 kB with the longest titles', async () => {

@@ -42,34 +42,29 @@ export function formatPausedTime({ intervals }: ActiveTimer): string {
   return formatStopwatch(getElapsedMs(intervals, 0));
 }
 
-/** One countdown for each phase that is left, then the stopwatch. */
-function buildTimerCards(
-  timer: ActiveTimer,
-  allPhases: TimerPhase[],
-  formatter: Formatter,
-): LockScreenCard[] {
+function buildPhaseCard({ occurrence }: ActiveTimer, phase: TimerPhase): LockScreenCard {
+  return {
+    ...describeOccurrence(occurrence),
+    ...buildCountdown(phase),
+    id: `phase-${phase.id}`,
+    caption: truncateTitle(phase.label),
+  };
+}
+
+/** Appears when the last of the timer's `phases` ends. */
+function buildStopwatchCard(timer: ActiveTimer, phases: TimerPhase[], formatter: Formatter): LockScreenCard {
   const { occurrence, isPaused } = timer;
-  const shared = describeOccurrence(occurrence);
-  const phases = allPhases.filter(({ occurrenceKey }) => occurrenceKey === occurrence.key);
   const time = formatter.formatInstantTime(occurrence.actualStartMs ?? 0);
-  return [
-    ...phases.map((phase) => ({
-      ...shared,
-      ...buildCountdown(phase),
-      id: `phase-${phase.id}`,
-      caption: truncateTitle(phase.label),
-    })),
-    {
-      ...shared,
-      id: `timer-${occurrence.key}`,
-      caption: isPaused ? i18n.t('timers.paused') : i18n.t('items.runningSince', { time }),
-      clock: isPaused
-        ? { type: 'text', text: formatPausedTime(timer) }
-        : { type: 'stopwatch', baseMs: getStopwatchBaseMs(timer) },
-      visibleFromMs: phases.at(-1)?.endMs ?? 0,
-      visibleUntilMs: 0,
-    },
-  ];
+  return {
+    ...describeOccurrence(occurrence),
+    id: `timer-${occurrence.key}`,
+    caption: isPaused ? i18n.t('timers.paused') : i18n.t('items.runningSince', { time }),
+    clock: isPaused
+      ? { type: 'text', text: formatPausedTime(timer) }
+      : { type: 'stopwatch', baseMs: getStopwatchBaseMs(timer) },
+    visibleFromMs: phases.at(-1)?.endMs ?? 0,
+    visibleUntilMs: 0,
+  };
 }
 
 function buildEventCard({ occurrence, span }: TimedEntry, formatter: Formatter): LockScreenCard {
@@ -85,7 +80,7 @@ interface CardSources {
   entries: DayEntry[];
 }
 
-/** The current and future cards: those of the timers, then those of planned events by start time. */
+/** The current and future cards by priority, since the Dynamic Island shows only one: phases, stopwatches, events. */
 export function buildLockScreenCards(
   { timers, phases, entries }: CardSources,
   nowMs: number,
@@ -99,8 +94,11 @@ export function buildLockScreenCards(
     );
   // An event that crosses midnight has an entry on both dates.
   const uniqueEvents = [...new Map(events.map((entry) => [entry.occurrence.key, entry])).values()];
+  const listPhases = ({ occurrence }: ActiveTimer) =>
+    phases.filter(({ occurrenceKey }) => occurrenceKey === occurrence.key);
   return [
-    ...timers.flatMap((timer) => buildTimerCards(timer, phases, formatter)),
+    ...timers.flatMap((timer) => listPhases(timer).map((phase) => buildPhaseCard(timer, phase))),
+    ...timers.map((timer) => buildStopwatchCard(timer, listPhases(timer), formatter)),
     ...uniqueEvents.slice(0, MAX_EVENT_CARD_COUNT).map((entry) => buildEventCard(entry, formatter)),
   ];
 }

@@ -87,7 +87,7 @@ export interface WidgetSnapshot {
   /** Today's events that can be started. */
   events: WidgetItem[];
   todos: WidgetItem[];
-  /** Timers first. */
+  /** By priority. */
   lockScreenCards: LockScreenCard[];
   labels: WidgetLabels;
 }

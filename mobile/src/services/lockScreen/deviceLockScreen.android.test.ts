@@ -1,23 +1,29 @@
 import notifee from 'react-native-notify-kit';
 
+import { startTimer } from '@/features/timers/timerActions';
 import { buildLockScreenContent } from '@/features/widgets/widgetContent';
 import { buildWidgetSnapshot } from '@/features/widgets/widgetSnapshot';
-import { HOUR_MS } from '@/lib/time/localDate';
-import { buildItemChange } from '@dev/testing/createTestRuntime';
+import { HOUR_MS, SECOND_MS } from '@/lib/time/localDate';
+import { buildItemChange, createTestRuntime, type TestRuntime } from '@dev/testing/createTestRuntime';
 import { createSampleRuntime, toSampleMs } from '@dev/testing/widgetSample';
+import { buildEntry, startWorkout } from '@dev/testing/workouts';
 
 import { createDeviceLockScreen } from './deviceLockScreen.android';
 
 jest.mock('react-native', () => ({}));
 jest.mock('react-native-notify-kit', () => jest.requireActual('react-native-notify-kit/jest-mock'));
 
-async function publishSample(callTitle = 'Call'): Promise<void> {
-  const { store, services, commit } = await createSampleRuntime();
-  commit([buildItemChange('call', { title: callTitle, startTime: '15:00', durationMin: 60 })]);
+async function publishState({ store, services }: TestRuntime): Promise<void> {
   const nowMs = services.clock.getNow();
   await createDeviceLockScreen().publish(
     buildLockScreenContent(buildWidgetSnapshot(store.getState(), nowMs), nowMs),
   );
+}
+
+async function publishSample(callTitle = 'Call'): Promise<void> {
+  const runtime = await createSampleRuntime();
+  runtime.commit([buildItemChange('call', { title: callTitle, startTime: '15:00', durationMin: 60 })]);
+  await publishState(runtime);
 }
 
 beforeEach(() => jest.clearAllMocks());
@@ -40,6 +46,32 @@ test('a future event is scheduled for its start and times out at its end', async
     { title: 'Call', android: { timestamp: toSampleMs('16:00'), timeoutAfter: HOUR_MS } },
     { timestamp: toSampleMs('15:00') },
   ]);
+});
+
+test('a gym rest counts down, times out and is followed by the stopwatch', async () => {
+  const runtime = await createTestRuntime();
+  startWorkout(runtime, 'push', [[buildEntry('bench-press', [{}, {}])]]).toggleSets(0);
+  await publishState(runtime);
+  const timeoutAfter = 90 * SECOND_MS;
+  const timestamp = toSampleMs('09:00') + timeoutAfter;
+  expect(jest.mocked(notifee.displayNotification).mock.calls).toMatchObject([
+    [{ body: 'Rest', android: { chronometerDirection: 'down', timestamp, timeoutAfter } }],
+  ]);
+  expect(jest.mocked(notifee.createTriggerNotification).mock.calls).toMatchObject([
+    [{ android: { chronometerDirection: 'up' } }, { timestamp }],
+  ]);
+});
+
+test('an imminent event is scheduled before later focus phases', async () => {
+  const runtime = await createTestRuntime();
+  runtime.commit([
+    buildItemChange('report', { kind: 'focus' }),
+    buildItemChange('call', { startTime: '09:01' }),
+  ]);
+  runtime.dispatch(startTimer('report'));
+  await publishState(runtime);
+  const [call, firstBreak] = jest.mocked(notifee.createTriggerNotification).mock.calls;
+  expect([call?.[0], firstBreak?.[0]]).toMatchObject([{ title: 'call' }, { body: 'Break' }]);
 });
 
 test('an outdated card is removed and a reminder is not', async () => {

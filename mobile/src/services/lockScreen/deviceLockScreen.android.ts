@@ -82,7 +82,8 @@ export function createDeviceLockScreen(): LockScreen {
       });
       await notifee.cancelTriggerNotifications();
       await removeOtherNotifications(dueCards);
-      for (const card of cards) {
+      // Earliest first, so that no trigger's time passes while later ones are being scheduled.
+      for (const card of [...cards].sort((first, second) => first.visibleFromMs - second.visibleFromMs)) {
         const notification = buildNotification(card, nowMs);
         if (dueCards.includes(card)) {
           await notifee.displayNotification(notification);
