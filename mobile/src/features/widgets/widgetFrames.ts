@@ -80,8 +80,9 @@ function buildFrame(
   const minute = getMinuteOfDay(span.startMs);
   const focus = getCursorFocus(day.entries, minute, true);
   const { overline, title, color, entry, footnote } = describeCenter(focus, minute, span.startMs, formatter);
+  // Includes entries that have begun, which a timer that overruns its plan would otherwise hide.
   const upcoming = listUnfinished(day).filter(
-    (other) => other !== entry && other.span.startMs > span.startMs,
+    (other) => other !== entry && other.span.endMs >= span.startMs + SECOND_MS,
   );
   return {
     ...span,

@@ -36,6 +36,13 @@ test('names the running item, its end and what follows', async () => {
   });
 });
 
+test('an event that begins while a timer overruns stays listed', async () => {
+  expect(getEntry(await createSampleRuntime(), '18:30')).toMatchObject({
+    title: 'Office',
+    upcoming: [{ title: 'Push day', time: '18:00' }],
+  });
+});
+
 test.each([
   ['09:59', 'Free until', '10:00'],
   ['10:00', 'Now', 'Call'],
