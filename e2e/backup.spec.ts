@@ -5,7 +5,8 @@ import { expect, test, type Page } from '@playwright/test';
 import { parseBackup } from '@/features/backup/backupFormat';
 import { createBackup } from '@/features/backup/createBackup';
 import { restoreBackup } from '@/features/backup/restoreBackup';
-import { putItem } from '@/features/items/editChanges';
+import { getOccurrence } from '@/features/items/occurrence';
+import { putItem, putOverride } from '@/features/items/editChanges';
 import { buildItemChange } from '@dev/testing/createTestRuntime';
 
 import { findText, openApp, pressButton } from './support/app';
@@ -47,6 +48,14 @@ test('a damaged file is refused with its cause', async ({ page }) => {
   await expect(page.getByRole('alert')).toContainText('This backup is damaged or incomplete.');
 });
 
+test('a backup that is being created shows its progress', async ({ page }) => {
+  await openApp(page, { path: '/backup', data: 'demo' });
+  await page.evaluate(() => (window.kadran.database.readTrackPoints = () => new Promise(() => {})));
+  await pressButton(page, /^Create backup/);
+
+  await expect(page.getByRole('progressbar', { name: /^Creating your backup/ })).toBeVisible();
+});
+
 test('the plan and the timesheet are exported as files', async ({ page }) => {
   await openApp(page, { path: '/backup', data: 'demo' });
 
@@ -65,4 +74,17 @@ test('a restored item stays after a sync and returns on the other phone', async 
   await syncDevices(first, second, first);
 
   expect([getTitle(first, 'call'), getTitle(second, 'call')]).toEqual(['call', 'call']);
+});
+
+test('a restored occurrence of a series returns on the other phone', async () => {
+  const [first, second] = await createDevicePair();
+  first.commit([buildItemChange('walk', { repeat: 'daily', startDate: '2027-01-11' })]);
+  const text = await first.dispatch(createBackup());
+  first.commit([putOverride('walk', '2027-01-12', null)]);
+  await syncDevices(first, second);
+
+  await first.dispatch(restoreBackup(await parseBackup(text)));
+  await syncDevices(first, second);
+
+  expect(getOccurrence(second.getRecords(), 'walk_2027-01-12')?.title).toBe('walk');
 });

@@ -18,6 +18,12 @@ async function pickOwnBackup(page: Page, texts: Translations, replacements: [str
   await pressRow(page, texts.backup.tasks.restore);
 }
 
+const pickChangedBackup = (page: Page, texts: Translations) =>
+  pickOwnBackup(page, texts, [
+    ['"item":[{"id":"', '"item":[{"id":"new-'],
+    ['"occurrenceStatus":[{"id":"', '"occurrenceStatus":[{"id":"new-'],
+  ]);
+
 defineScreen('settings', { path: '/settings', height: 1300 });
 defineScreen('settings-denied', {
   path: '/settings',
@@ -43,13 +49,31 @@ defineScreen('privacy', { path: '/privacy' });
 defineScreen('licenses', { path: '/licenses' });
 defineScreen('licenses-text', { path: '/licenses', prepare: (page) => pressRow(page, '@babel/runtime') });
 defineScreen('backup', { path: '/backup' });
-defineScreen('backup-preview', {
+defineScreen('backup-creating', {
   path: '/backup',
-  prepare: (page, texts) =>
-    pickOwnBackup(page, texts, [
-      ['"item":[{"id":"', '"item":[{"id":"new-'],
-      ['"occurrenceStatus":[{"id":"', '"occurrenceStatus":[{"id":"new-'],
-    ]),
+  async prepare(page, texts) {
+    await page.evaluate(() => (window.kadran.database.readTrackPoints = () => new Promise(() => {})));
+    await pressRow(page, texts.backup.tasks.create);
+  },
+});
+defineScreen('backup-preview', { path: '/backup', prepare: pickChangedBackup });
+defineScreen('backup-restoring', {
+  path: '/backup',
+  async prepare(page, texts) {
+    await pickChangedBackup(page, texts);
+    await page.evaluate(() => (window.kadran.services.storage.setItem = () => new Promise(() => {})));
+    await pressButton(page, texts.backup.confirm);
+  },
+});
+defineScreen('backup-restore-failed', {
+  path: '/backup',
+  async prepare(page, texts) {
+    await pickChangedBackup(page, texts);
+    await page.evaluate(() => {
+      window.kadran.services.storage.setItem = () => Promise.reject(new Error('The disk is full.'));
+    });
+    await pressButton(page, texts.backup.confirm);
+  },
 });
 defineScreen('backup-unchanged', { path: '/backup', prepare: pickOwnBackup });
 defineScreen('backup-refused', {

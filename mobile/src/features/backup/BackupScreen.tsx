@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
 import { Banner } from '@/components/feedback/Banner';
 import { IconTile } from '@/components/ui/IconTile';
@@ -17,6 +17,7 @@ import { exportCalendar } from './exportCalendar';
 import { exportTimesheet } from './exportTimesheet';
 import { pickBackup } from './restoreBackup';
 import { RestoreSheet } from './RestoreSheet';
+import { TaskProgress } from './TaskProgress';
 
 const TILE_BY_TASK = {
   create: { icon: 'archive', color: 'primary' },
@@ -32,12 +33,13 @@ export function BackupScreen() {
   const { colors } = useTheme();
   const dispatch = useAppDispatch();
   const [runningTask, setRunningTask] = useState<Task | null>(null);
+  const [progress, setProgress] = useState<number | null>(null);
   const [backup, setBackup] = useState<Backup | null>(null);
   const [errorCode, setErrorCode] = useState<BackupErrorCode | null>(null);
 
   async function openBackup() {
     try {
-      setBackup(await dispatch(pickBackup()));
+      setBackup(await dispatch(pickBackup(setProgress)));
     } catch (error) {
       setErrorCode(error instanceof BackupError ? error.code : 'unreadable');
     }
@@ -52,17 +54,24 @@ export function BackupScreen() {
       await new Promise((resolve) => setTimeout(resolve));
       await runTask();
       setRunningTask(null);
+      setProgress(null);
     }
 
     const spinner = <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} />;
+    const progressLabel = t(task === 'restore' ? 'backup.checking' : 'backup.creating');
     return (
-      <ListRow
-        leading={<IconTile {...TILE_BY_TASK[task]} />}
-        title={t(`backup.tasks.${task}`)}
-        description={t(`backup.tasks.${task}Hint`)}
-        trailing={runningTask === task ? spinner : undefined}
-        onPress={startTask}
-      />
+      <View>
+        <ListRow
+          leading={<IconTile {...TILE_BY_TASK[task]} />}
+          title={t(`backup.tasks.${task}`)}
+          description={t(`backup.tasks.${task}Hint`)}
+          trailing={runningTask === task ? spinner : undefined}
+          onPress={startTask}
+        />
+        {runningTask === task && progress !== null && (
+          <TaskProgress label={progressLabel} progress={progress} />
+        )}
+      </View>
     );
   }
 
@@ -76,7 +85,7 @@ export function BackupScreen() {
         />
       )}
       <SettingsSection caption={t('backup.backupSection')} footnote={t('backup.backupFootnote')}>
-        {renderRow('create', () => dispatch(exportBackup()))}
+        {renderRow('create', () => dispatch(exportBackup(setProgress)))}
         {renderRow('restore', openBackup)}
       </SettingsSection>
       <SettingsSection caption={t('backup.exportSection')}>

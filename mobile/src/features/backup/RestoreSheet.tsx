@@ -18,6 +18,7 @@ import type { RootState } from '@/shell/store';
 import type { Backup } from './backupFormat';
 import { restoreBackup } from './restoreBackup';
 import { previewRestore } from './restorePlan';
+import { TaskProgress } from './TaskProgress';
 
 const SUMMARY_COLLECTIONS = ['item', 'trackSession', 'workoutSession'] as const;
 const OUTCOME_ROWS = [
@@ -35,6 +36,7 @@ export function RestoreSheet({ backup, onClose }: { backup: Backup; onClose: () 
   const store = useStore<RootState>();
   const { formatDate, formatInstantTime, formatNumber } = useFormatter();
   const [status, setStatus] = useState<'idle' | 'restoring' | 'failed'>('idle');
+  const [progress, setProgress] = useState(0);
   // Computed once, so that the counts do not change while the restore runs.
   const preview = useMemo(() => previewRestore(store.getState().records, backup), [store, backup]);
   const outcomeRows = OUTCOME_ROWS.filter(({ outcome }) => preview.countByOutcome[outcome] > 0);
@@ -42,12 +44,18 @@ export function RestoreSheet({ backup, onClose }: { backup: Backup; onClose: () 
   async function confirmRestore() {
     setStatus('restoring');
     try {
-      await dispatch(restoreBackup(backup));
+      await dispatch(restoreBackup(backup, setProgress));
       onClose();
       showToast(t('backup.restored'));
     } catch {
       setStatus('failed');
     }
+  }
+
+  function renderFooter() {
+    if (status === 'restoring') return <TaskProgress label={t('backup.restoring')} progress={progress} />;
+    if (preview.hasChanges) return <Button label={t('backup.confirm')} onPress={confirmRestore} />;
+    return <Button variant="secondary" label={t('common.done')} onPress={onClose} />;
   }
 
   return (
@@ -57,13 +65,7 @@ export function RestoreSheet({ backup, onClose }: { backup: Backup; onClose: () 
         time: formatInstantTime(backup.createdAtMs),
       })}
       onClose={() => status !== 'restoring' && onClose()}
-      footer={
-        preview.hasChanges ? (
-          <Button label={t('backup.confirm')} isLoading={status === 'restoring'} onPress={confirmRestore} />
-        ) : (
-          <Button variant="secondary" label={t('common.done')} onPress={onClose} />
-        )
-      }
+      footer={renderFooter()}
     >
       {status === 'failed' && <Banner tone="error" icon="alert-circle" message={t('backup.restoreFailed')} />}
       <Card>

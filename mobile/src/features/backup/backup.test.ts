@@ -1,6 +1,8 @@
 import fc from 'fast-check';
 
-import { putItem } from '@/features/items/editChanges';
+import { createItem } from '@/features/items/createItem';
+import { buildDeletion } from '@/features/items/deleteChanges';
+import { putItem, putOverride } from '@/features/items/editChanges';
 import { getOccurrence } from '@/features/items/occurrence';
 import { finishOccurrence } from '@/features/timers/timerActions';
 import { isNewer } from '@/lib/records/mergeRecords';
@@ -78,6 +80,70 @@ test('an item reopened after the backup stays open', async () => {
   await restoreText(runtime, text);
 
   expect(getOccurrence(runtime.getRecords(), 'call')?.status).toBe('planned');
+});
+
+describe('one occurrence of a series', () => {
+  const series = buildItemChange('walk', { repeat: 'daily' });
+  const date = '2027-01-12';
+  const key = `walk_${date}`;
+  const editedPlan = createItem({ title: 'edited', startDate: date, startTime: '18:00' });
+
+  function deleteOccurrence({ commit, getRecords }: TestRuntime) {
+    const occurrence = getOccurrence(getRecords(), key);
+    if (!occurrence) throw new Error(`Occurrence ${key} does not exist.`);
+    commit(buildDeletion(getRecords(), occurrence, 'this').changes);
+  }
+
+  test.each([
+    ['walk', [series]],
+    ['edited', [series, putOverride('walk', date, editedPlan)]],
+  ])('comes back as "%s" if it was deleted after the backup', async (title, changes) => {
+    const runtime = await backUpChanges(changes);
+    deleteOccurrence(runtime);
+    const preview = previewRestore(runtime.getRecords(), await parseBackup(runtime.text));
+    await restoreText(runtime, runtime.text);
+
+    expect(preview.countByOutcome.undeleted).toBe(1);
+    expect(getOccurrence((await restartRuntime(runtime)).getRecords(), key)?.title).toBe(title);
+  });
+
+  test('stays deleted if it was deleted before the backup', async () => {
+    const runtime = await backUpChanges([series, putOverride('walk', date, null)]);
+    await restoreText(runtime, runtime.text);
+
+    expect(getOccurrence(runtime.getRecords(), key)).toBeNull();
+  });
+
+  test('is not deleted again if it came back after the backup', async () => {
+    const runtime = await backUpChanges([series, putOverride('walk', date, null)]);
+    runtime.commit([{ collection: 'occurrenceOverride', id: key, data: null }]);
+    await restoreText(runtime, runtime.text);
+
+    expect(getOccurrence(runtime.getRecords(), key)).not.toBeNull();
+  });
+
+  test('stays deleted if its series is not in the backup', async () => {
+    const runtime = await backUpChanges([buildItemChange('call')]);
+    runtime.commit([series]);
+    deleteOccurrence(runtime);
+    await restoreText(runtime, runtime.text);
+
+    expect(getOccurrence(runtime.getRecords(), key)).toBeNull();
+  });
+});
+
+test.each([
+  [String.raw`a\u0000b`, 'ab'],
+  [String.raw`a\uD83Db\ude00`, 'ab'],
+  [String.raw`\ud83d\ud83d\ude00`, '😀'],
+  [String.raw`a\\u0000`, String.raw`a\u0000`],
+  [String.raw`\u00fc`, 'ü'],
+])('the JSON title %s is restored as %s, which the server accepts', async (jsonTitle, expected) => {
+  const { text } = await backUpChanges([buildItemChange('call')]);
+  const target = await createTestRuntime();
+  await restoreText(target, text.replace('"title":"call"', `"title":"${jsonTitle}"`));
+
+  expect(getData(target.getRecords(), 'item', 'call')?.title).toBe(expected);
 });
 
 test('a stamp from the future is replaced by the current time', async () => {

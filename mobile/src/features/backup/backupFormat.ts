@@ -1,11 +1,12 @@
 import { z } from 'zod';
 
-import { createTimeSlicer } from '@/lib/timeSlicer';
 import { definitions, getDataSchema } from '@/lib/records/schemas';
+import { trackChunkSchema } from '@/lib/records/trackChunkSchema';
 import { COLLECTIONS, type Collection, type StoredRecord } from '@/lib/records/types';
 import { toIsoInstant } from '@/lib/time/localDate';
 
 import { packedPointsSchema, unpackPoints, type PackedPoints } from './packedPoints';
+import { processInSlices, type ProgressListener } from './progress';
 
 export const BACKUP_FORMAT = 'kadran-backup';
 /** Increase when an earlier release could not read the file. */
@@ -24,7 +25,7 @@ export class BackupError extends Error {
   }
 }
 
-/** A live record. A track chunk has empty `points` in `record` and stays packed until it is written. */
+/** A track chunk has empty `points` in `record` and stays packed until it is written. */
 export interface BackupEntry {
   record: StoredRecord;
   packedPoints?: PackedPoints;
@@ -66,32 +67,47 @@ function parseEntry(collection: Collection, rawEntry: unknown): BackupEntry | nu
   const { id, updatedAt, deviceId, data, packedPoints } = fields;
   const record = { collection, id, updatedAt: toIsoInstant(updatedAt), deviceId, isPending: true, data };
   const entry = { record: record as StoredRecord, packedPoints };
-  return getDataSchema(collection).safeParse(unpackEntry(entry).data).success ? entry : null;
+  const dataSchema = collection === 'trackChunk' ? trackChunkSchema : getDataSchema(collection);
+  return dataSchema.safeParse(unpackEntry(entry).data).success ? entry : null;
 }
 
-async function parseCollections(collections: Record<string, unknown[]>): Promise<BackupEntry[]> {
-  const timeSlicer = createTimeSlicer();
-  const entryByKey = new Map<string, BackupEntry>();
-  for (const [name, rawEntries] of Object.entries(collections)) {
+async function parseCollections(
+  collections: Record<string, unknown[]>,
+  onProgress?: ProgressListener,
+): Promise<BackupEntry[]> {
+  const rawEntries = Object.entries(collections).flatMap(([name, values]) => {
     const collection = COLLECTIONS.find((candidate) => candidate === name);
     if (!collection) throw new BackupError('newerFormat', `Collection "${name}" is unknown.`);
-    for (const [index, rawEntry] of rawEntries.entries()) {
-      const entry = parseEntry(collection, rawEntry);
+    return values.map((value, index) => ({ collection, value, index }));
+  });
+  const entryByKey = new Map<string, BackupEntry>();
+  await processInSlices(
+    rawEntries,
+    ({ collection, value, index }) => {
+      const entry = parseEntry(collection, value);
       const key = `${collection}/${entry?.record.id}`;
       if (!entry || entryByKey.has(key)) {
-        throw new BackupError('damaged', `Entry ${index} of collection "${name}" is invalid or a duplicate.`);
+        throw new BackupError('damaged', `Entry ${index} of "${collection}" is invalid or a duplicate.`);
       }
       entryByKey.set(key, entry);
-      if (timeSlicer.isSliceExpired()) await timeSlicer.yieldToEventLoop();
-    }
-  }
+    },
+    onProgress,
+  );
   return [...entryByKey.values()];
+}
+
+/** Captures an escaped backslash or surrogate pair. Matches an escaped NUL or lone surrogate without a capture. */
+const JSON_ESCAPES = /(\\\\|\\ud[89ab][\da-f]{2}\\ud[c-f][\da-f]{2})|\\u0000|\\ud[89a-f][\da-f]{2}/gi;
+
+/** The server refuses a record with a NUL or a lone surrogate. In a UTF-8 JSON file, both can only be escapes. */
+function removeUnsyncableEscapes(text: string): string {
+  return text.includes('\\u') ? text.replace(JSON_ESCAPES, '$1') : text;
 }
 
 function parseJson(text: string): unknown {
   try {
     // trimStart also removes a byte order mark.
-    return JSON.parse(text.trimStart());
+    return JSON.parse(removeUnsyncableEscapes(text.trimStart()));
   } catch {
     const code = text.includes(`"${BACKUP_FORMAT}"`) ? 'damaged' : 'notBackup';
     throw new BackupError(code, 'The text is not valid JSON.');
@@ -99,7 +115,7 @@ function parseJson(text: string): unknown {
 }
 
 /** Validates the whole file. Rejects with BackupError if any part of it is invalid. */
-export async function parseBackup(text: string): Promise<Backup> {
+export async function parseBackup(text: string, onProgress?: ProgressListener): Promise<Backup> {
   const json = parseJson(text);
   const header = headerSchema.safeParse(json).data;
   if (!header) throw new BackupError('notBackup', `The file has no "${BACKUP_FORMAT}" header.`);
@@ -111,6 +127,6 @@ export async function parseBackup(text: string): Promise<Backup> {
   if (!body) throw new BackupError('damaged', 'createdAt or collections is missing or invalid.');
   return {
     createdAtMs: body.createdAt,
-    entries: await parseCollections(body.collections),
+    entries: await parseCollections(body.collections, onProgress),
   };
 }

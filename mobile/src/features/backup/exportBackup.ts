@@ -4,12 +4,13 @@ import type { AppThunk } from '@/shell/store';
 
 import { MAX_BACKUP_BYTES, MAX_BACKUP_MEGABYTES } from './backupFormat';
 import { createBackup } from './createBackup';
+import type { ProgressListener } from './progress';
 import { shareExport } from './shareExport';
 
 /** Shares a backup file, unless it is too large to be restored. */
-export function exportBackup(): AppThunk<Promise<void>> {
+export function exportBackup(onProgress: ProgressListener): AppThunk<Promise<void>> {
   return shareExport(async (dispatch, _getState, { services }) => {
-    const content = await dispatch(createBackup());
+    const content = await dispatch(createBackup(onProgress));
     if (new TextEncoder().encode(content).length > MAX_BACKUP_BYTES) {
       return i18n.t('backup.backupTooLarge', { limit: MAX_BACKUP_MEGABYTES });
     }

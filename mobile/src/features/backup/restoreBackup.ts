@@ -12,23 +12,25 @@ import {
   type Backup,
   type BackupEntry,
 } from './backupFormat';
-import { getRestoreOutcome, isWritten } from './restorePlan';
+import { processInSlices, type ProgressListener } from './progress';
+import { getRestoreOutcome, isWritten, listRestoreEntries } from './restorePlan';
 
-/** At most 25,000 track points are unpacked at a time. */
-const CHUNK_BATCH_SIZE = 50;
+/** At most 12,500 track points are unpacked between two renders. */
+const CHUNK_BATCH_SIZE = 25;
 /** The server rejects a stamp that is further ahead. */
 const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS;
 
 /** Lets the user pick a file and validates it. Writes nothing. Resolves to null if the user cancels. */
-export function pickBackup(): AppThunk<Promise<Backup | null>> {
+export function pickBackup(onProgress?: ProgressListener): AppThunk<Promise<Backup | null>> {
   return async (_dispatch, _getState, { database, services }) => {
     const file = await services.files.pickFile();
     if (!file) return null;
     if (file.sizeBytes > MAX_BACKUP_BYTES) {
       throw new BackupError('tooLarge', `sizeBytes ${file.sizeBytes} exceeds ${MAX_BACKUP_BYTES}.`);
     }
+    onProgress?.(0);
     await database.loadHistory();
-    return parseBackup(await file.readText());
+    return parseBackup(await file.readText(), onProgress);
   };
 }
 
@@ -55,13 +57,14 @@ function writeEntries(entries: BackupEntry[]): AppThunk<Promise<void>> {
  * Merges `backup` into the records. Track chunks come first and are invisible without their session,
  * so an interrupted restore shows no partial route and can be repeated. Rejects if a write fails.
  */
-export function restoreBackup({ entries }: Backup): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { database }) => {
+export function restoreBackup(backup: Backup, onProgress?: ProgressListener): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { database }) => {
     await database.loadHistory();
+    const entries = listRestoreEntries(getState().records, backup);
     const chunkEntries = entries.filter(({ packedPoints }) => packedPoints);
-    for (let index = 0; index < chunkEntries.length; index += CHUNK_BATCH_SIZE) {
-      await dispatch(writeEntries(chunkEntries.slice(index, index + CHUNK_BATCH_SIZE)));
-    }
-    await dispatch(writeEntries(entries.filter(({ packedPoints }) => !packedPoints)));
+    const batches: BackupEntry[][] = [];
+    while (chunkEntries.length > 0) batches.push(chunkEntries.splice(0, CHUNK_BATCH_SIZE));
+    batches.push(entries.filter(({ packedPoints }) => !packedPoints));
+    await processInSlices(batches, (batch) => dispatch(writeEntries(batch)), onProgress);
   };
 }

@@ -1,9 +1,10 @@
 import { resolveOccurrence } from '@/features/items/occurrence';
+import { isSeriesDate } from '@/features/items/recurrence';
 import { isNewer } from '@/lib/records/mergeRecords';
-import { getStoredRecord } from '@/lib/records/queries';
-import type { Collection, Records, StoredRecord } from '@/lib/records/types';
+import { getData, getStoredRecord, listRecords } from '@/lib/records/queries';
+import type { Collection, Item, Records, StoredRecord } from '@/lib/records/types';
 
-import type { Backup } from './backupFormat';
+import type { Backup, BackupEntry } from './backupFormat';
 
 /** What a restore does with one record of the backup. */
 export type RestoreOutcome = 'added' | 'updated' | 'undeleted' | 'keptNewer' | 'unchanged';
@@ -11,17 +12,48 @@ export type RestoreOutcome = 'added' | 'updated' | 'undeleted' | 'keptNewer' | '
 /** Parts of another record, which the preview does not count on their own. */
 const CHILD_COLLECTIONS: Collection[] = ['timer', 'trackChunk', 'workoutSet'];
 
+/** Deleting one occurrence of a series stores an override without a plan, not a tombstone. */
+function isOccurrenceRemoval(record: StoredRecord): boolean {
+  return record.collection === 'occurrenceOverride' && record.data?.plan === null;
+}
+
+/** Whether deleting `record` was an edit: it reopened an occurrence, or brought a removed one back. */
+function isDeletionAnEdit(records: Records, record: StoredRecord): boolean {
+  if (record.collection === 'occurrenceStatus' && record.data) {
+    return resolveOccurrence(records, record.data) !== null;
+  }
+  if (record.collection === 'occurrenceOverride' && record.data?.plan === null) {
+    return getData(records, 'item', record.data.itemId) !== null;
+  }
+  return false;
+}
+
 export function getRestoreOutcome(records: Records, record: StoredRecord): RestoreOutcome {
   const current = getStoredRecord(records, record.collection, record.id);
   if (!current) return 'added';
-  if (current.data) {
-    if (isNewer(record, current)) return 'updated';
-    return isNewer(current, record) ? 'keptNewer' : 'unchanged';
+  if (!current.data) {
+    return isDeletionAnEdit(records, record) && isNewer(current, record) ? 'keptNewer' : 'undeleted';
   }
-  // Reopening an occurrence deletes its status. That is an edit, so it is kept if it is newer.
-  const isReopened =
-    record.collection === 'occurrenceStatus' && record.data && resolveOccurrence(records, record.data);
-  return isReopened && isNewer(current, record) ? 'keptNewer' : 'undeleted';
+  if (isOccurrenceRemoval(current) && !isOccurrenceRemoval(record)) return 'undeleted';
+  if (isNewer(record, current)) return 'updated';
+  return isNewer(current, record) ? 'keptNewer' : 'unchanged';
+}
+
+/** The backup's entries, and a tombstone for each removal of an occurrence that the backup holds unedited. */
+export function listRestoreEntries(records: Records, { entries }: Backup): BackupEntry[] {
+  const itemById = new Map<string, Item | null>();
+  const overrideIds = new Set<string>();
+  for (const { record } of entries) {
+    if (record.collection === 'item') itemById.set(record.id, record.data);
+    if (record.collection === 'occurrenceOverride') overrideIds.add(record.id);
+  }
+  const tombstones = listRecords(records, 'occurrenceOverride').flatMap(({ id, data }) => {
+    const item = itemById.get(data.itemId);
+    if (data.plan || overrideIds.has(id) || !item || !isSeriesDate(item, data.occurrenceDate)) return [];
+    const removal = getStoredRecord(records, 'occurrenceOverride', id);
+    return removal ? { record: { ...removal, data: null } } : [];
+  });
+  return [...entries, ...tombstones];
 }
 
 export function isWritten(outcome: RestoreOutcome): boolean {
@@ -34,11 +66,11 @@ export interface RestorePreview {
   hasChanges: boolean;
 }
 
-export function previewRestore(records: Records, { entries }: Backup): RestorePreview {
+export function previewRestore(records: Records, backup: Backup): RestorePreview {
   const countByOutcome = { added: 0, updated: 0, undeleted: 0, keptNewer: 0, unchanged: 0 };
   const countByCollection: RestorePreview['countByCollection'] = {};
   let hasChanges = false;
-  for (const { record } of entries) {
+  for (const { record } of listRestoreEntries(records, backup)) {
     const outcome = getRestoreOutcome(records, record);
     hasChanges ||= isWritten(outcome);
     countByCollection[record.collection] = (countByCollection[record.collection] ?? 0) + 1;
