@@ -3,9 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
-import { IconButton } from '@/components/ui/IconButton';
-import { MetricRow } from '@/components/ui/MetricRow';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
@@ -22,6 +19,7 @@ import { formatStopwatch } from '@/lib/i18n/formatter';
 
 import { skipCurrentPhase } from './focusActions';
 import { findCurrentPhase, getPhaseElapsedMs, type FocusPhase, type FocusRun } from './focusSchedule';
+import { FocusSettingsCard } from './FocusSettingsCard';
 import { FocusSettingsSheet } from './FocusSettingsSheet';
 import { RoundIndicator } from './RoundIndicator';
 
@@ -80,12 +78,11 @@ function PhaseRing({ run, phase, elapsedMs, isPaused }: PhaseRingProps) {
 
 export function LiveFocusScreen({ occurrence, run }: OccurrenceScreenProps & { run: FocusRun }) {
   const { t } = useTranslation();
-  const { formatDuration } = useFormatter();
   const dispatch = useAppDispatch();
   const [isEditing, setIsEditing] = useState(false);
   const { elapsedMs, isPaused } = useSessionTime(occurrence);
   const phase = findCurrentPhase(run, elapsedMs);
-  const { workMin, breakMin, rounds } = run;
+  const { rounds } = run;
   const subtitle = phase ? t('focus.roundOf', { round: phase.round, rounds }) : t('focus.allDone');
 
   return (
@@ -112,23 +109,7 @@ export function LiveFocusScreen({ occurrence, run }: OccurrenceScreenProps & { r
           />
         )}
       </View>
-      <Card style={styles.settings}>
-        <View style={styles.metrics}>
-          <MetricRow
-            metrics={[
-              { label: t('focus.phases.work'), value: formatDuration(workMin) },
-              { label: t('focus.phases.break'), value: formatDuration(breakMin) },
-              { label: t('focus.fields.rounds'), value: String(rounds) },
-            ]}
-          />
-        </View>
-        <IconButton
-          icon="options-outline"
-          variant="tinted"
-          label={t('focus.changeRounds')}
-          onPress={() => setIsEditing(true)}
-        />
-      </Card>
+      <FocusSettingsCard settings={run} onPress={() => setIsEditing(true)} />
       {isEditing && (
         <FocusSettingsSheet
           occurrence={occurrence}
@@ -143,6 +124,4 @@ export function LiveFocusScreen({ occurrence, run }: OccurrenceScreenProps & { r
 
 const styles = StyleSheet.create({
   center: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.card },
-  settings: { flexDirection: 'row', alignItems: 'center' },
-  metrics: { flex: 1 },
 });

@@ -15,8 +15,8 @@ import { SECOND_MS } from '@/lib/time/localDate';
 import { calculatePace, formatPace } from './formatPace';
 import { formatKilometers, formatSpeed } from './trackLabels';
 
-/** With this many other figures, the time moves up beside the distance. */
-const FULL_ROW_COUNT = 3;
+/** More figures than this do not fit in one row on a small phone. */
+const MAX_ROW_LENGTH = 3;
 
 interface TrackMetricsCardProps extends OccurrenceScreenProps {
   distanceM: number;
@@ -55,14 +55,16 @@ export function TrackMetricsCard({
         ? '–'
         : t('tracking.meters', { meters: formatter.formatNumber(elevationGainM) }),
   };
-  const metrics = [
-    averagePace,
-    ...(isCycling ? [averageSpeed] : []),
-    ...(currentSpeedMps === undefined ? [] : [current]),
-    climb,
-  ];
-  const isRowFull = metrics.length >= FULL_ROW_COUNT;
+  const isLive = currentSpeedMps !== undefined;
+  const metrics = [isLive ? current : time, ...(isCycling ? [averageSpeed] : []), averagePace, climb];
 
+  if (distanceM === 0 && elevationGainM === null) {
+    return (
+      <Card testID="track-metrics">
+        <MetricRow metrics={[time, { label: t('tracking.distance'), value: '–' }]} />
+      </Card>
+    );
+  }
   return (
     <Card testID="track-metrics">
       <View style={styles.heading}>
@@ -71,13 +73,23 @@ export function TrackMetricsCard({
           value={formatKilometers(distanceM, formatter)}
           unit={t('tracking.km')}
         />
-        {isRowFull && (
-          <Text variant="display" isTabular>
+        {isLive && (
+          <Text variant="display" isTabular accessibilityHint={time.label}>
             {time.value}
           </Text>
         )}
       </View>
-      <MetricRow metrics={isRowFull ? metrics : [time, ...metrics]} />
+      {metrics.length > MAX_ROW_LENGTH ? (
+        <View style={styles.grid}>
+          {metrics.map((metric) => (
+            <View key={metric.label} style={styles.cell}>
+              <MetricRow metrics={[metric]} />
+            </View>
+          ))}
+        </View>
+      ) : (
+        <MetricRow metrics={metrics} />
+      )}
     </Card>
   );
 }
@@ -90,4 +102,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.gap,
   },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.gap },
+  cell: { minWidth: '50%' },
 });
