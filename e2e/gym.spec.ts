@@ -84,11 +84,11 @@ test('a workout is logged, summarised, saved as a template and repeated from a p
   await expect(page.getByTestId('workout-totals')).toContainText('1,000 kg');
   await expect(page.getByTestId('muscles-worked')).toContainText('Chest');
   // The mean MET of one bench press (6) and two rows (3.5), for one hour.
-  await expect(page.getByTestId('calories')).toHaveText('303');
+  await expect(page.getByTestId('calories')).toHaveText('303 kcal');
   await pressButton(page, 'Add your weight');
   await page.getByRole('textbox').fill('90');
   await pressButton(page, 'Save');
-  await expect(page.getByTestId('calories')).toHaveText('390');
+  await expect(page.getByTestId('calories')).toHaveText('390 kcal');
 
   await pressButton(page, 'Save as template');
   await page.getByRole('textbox', { name: 'Name' }).fill('Upper body');
@@ -138,6 +138,33 @@ test('a 90 s rest gives one alert, and Skip cancels the next one', async ({ page
   await pressButton(page, 'Skip');
 
   await expect.poll(() => countRestAlerts(page)).toMatchObject({ scheduled: 0 });
+});
+
+test('a timed set counts down through an app kill and logs the time held', async ({ page }) => {
+  await startDemoTemplate(page);
+  await pressButton(page, 'Start timer');
+  await advanceClock(page, 1);
+  await restartApp(page);
+  await pressButton(page, /^Open the timer for Push day/);
+  await expect(page.getByTestId('set-timer-time')).toHaveText('0:30');
+
+  await pressButton(page, 'Done');
+
+  await expect(findField(page, 'plank', 'Time, Set 1')).toHaveValue('1:00');
+  await expect(page.getByTestId('rest-time')).toHaveText('1:30');
+});
+
+test('discarding a new exercise returns to the picker', async ({ page }) => {
+  await startEmptyWorkout(page);
+  await pressButton(page, 'Add exercises');
+  await pressButton(page, 'New exercise');
+  await page.getByRole('textbox', { name: 'Name' }).pressSequentially('Sled push');
+  await pressButton(page, 'Close');
+
+  await pressButton(page, 'Discard');
+
+  await expect(page.getByRole('textbox', { name: 'Name' })).toBeHidden();
+  await expect(page.getByRole('textbox', { name: 'Search exercises' })).toBeVisible();
 });
 
 for (const [language, texts, query, name] of [

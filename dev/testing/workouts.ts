@@ -1,4 +1,4 @@
-import { toggleSet } from '@/features/gym/toggleSet';
+import { toggleSet } from '@/features/gym/setActions';
 import { listSets, type ExerciseEntry, type SetEntry, type Workout } from '@/features/gym/workout';
 import { buildWorkoutChanges, getWorkout } from '@/features/gym/workoutSession';
 import { getOccurrence } from '@/features/items/occurrence';

@@ -35,9 +35,21 @@ defineWorkoutScreen('gym-rest', async (page, texts) => {
   await startTemplate(page, texts);
   await advanceClock(page, 6);
   await findBenchPress(page).getByRole('textbox').nth(2).fill('67,5');
-  for (const index of [0, 1, 4, 5]) await page.getByTestId('workout').getByRole('checkbox').nth(index).click();
+  for (const index of [0, 1, 4, 5])
+    await page.getByTestId('workout').getByRole('checkbox').nth(index).click();
   await advanceClock(page, 0.3);
   await findBenchPress(page).getByRole('button').first().scrollIntoViewIfNeeded();
+});
+
+defineWorkoutScreen('gym-set-timer', async (page, texts) => {
+  await startTemplate(page, texts);
+  await pressButton(page, texts.gym.timer.start);
+  await advanceClock(page, 0.5);
+});
+
+defineWorkoutScreen('gym-timed-set', async (page, texts) => {
+  await startTemplate(page, texts);
+  await page.getByRole('button', { name: texts.gym.details }).scrollIntoViewIfNeeded();
 });
 
 defineWorkoutScreen('gym-invalid-weight', async (page, texts) => {
@@ -74,7 +86,8 @@ defineWorkoutScreen('gym-pending-sets', async (page, texts) => {
 defineWorkoutScreen('gym-picker', async (page, texts) => {
   await openPicker(page, texts);
   await page.locator('#quadriceps').first().click();
-  for (const index of [0, 1]) await page.getByTestId('exercise-picker').getByRole('checkbox').nth(index).click();
+  for (const index of [0, 1])
+    await page.getByTestId('exercise-picker').getByRole('checkbox').nth(index).click();
 });
 
 defineWorkoutScreen('gym-picker-empty', async (page, texts) => {

@@ -22,9 +22,15 @@ class RestPeriod(Schema):
     ends_at: Instant
 
 
+class SetTimer(Schema):
+    set_id: RecordId
+    started_at: Instant
+
+
 class WorkoutSession(ActivityLog):
     template_id: RecordId | None
     rest: RestPeriod | None
+    set_timer: SetTimer | None = None
 
 
 class TemplateSet(Schema):

@@ -23,10 +23,12 @@ import { formatWeight } from './labels';
 import { PendingSetsSheet } from './PendingSetsSheet';
 import { listNewRecords } from './personalRecords';
 import { RestBar } from './RestBar';
+import { startSetTimer, toggleSet } from './setActions';
 import { findNextSet } from './setOrder';
+import { getSetTimer } from './setTimer';
+import { SetTimerBar } from './SetTimerBar';
 import { TemplateChoices } from './templates/TemplateChoices';
 import { buildTemplateWorkout } from './templates/templates';
-import { toggleSet } from './toggleSet';
 import { flattenWorkout, hasValues, isCompleted, type Workout } from './workout';
 import { updateSets } from './workoutEdits';
 import { getVolumeKg, listCompletedSets } from './workoutMetrics';
@@ -54,6 +56,7 @@ export function WorkoutScreen({ occurrence, onFinish }: OccurrenceScreenProps & 
   const workout = getWorkout(records, occurrence);
   const sets = flattenWorkout(workout);
   const pendingSetIds = sets.filter((set) => !isCompleted(set) && hasValues(set)).map(({ id }) => id);
+  const setTimer = getSetTimer(records, occurrence);
   const restSpan = getRestSpan(records, key);
   const isResting = useSyncExternalStore(clock.subscribe, () => clock.getNow() < (restSpan?.endMs ?? 0));
   const volume = formatWeight(getVolumeKg(listCompletedSets(records, key)), formatter, 0);
@@ -79,6 +82,20 @@ export function WorkoutScreen({ occurrence, onFinish }: OccurrenceScreenProps & 
     finishWorkout();
   }
 
+  function timeSet(setId: string) {
+    if (dispatch(startOrExplain(key))) dispatch(startSetTimer(key, setId));
+  }
+
+  function renderFooter() {
+    if (isDone) return null;
+    if (!isRunning) {
+      const label = t(timer ? 'timers.resume' : 'timers.startNow');
+      return <Button label={label} onPress={() => dispatch(startOrExplain(key))} />;
+    }
+    if (setTimer) return <SetTimerBar occurrence={occurrence} timer={setTimer} />;
+    return isResting && restSpan && <RestBar occurrence={occurrence} span={restSpan} />;
+  }
+
   const subtitle = timer ? (
     <>
       <ElapsedTime
@@ -99,20 +116,12 @@ export function WorkoutScreen({ occurrence, onFinish }: OccurrenceScreenProps & 
       onPress={pendingSetIds.length > 0 ? () => setIsConfirming(true) : finishWorkout}
     />
   );
-  const footer = isRunning
-    ? isResting && restSpan && <RestBar occurrence={occurrence} span={restSpan} />
-    : !isDone && (
-        <Button
-          label={t(timer ? 'timers.resume' : 'timers.startNow')}
-          onPress={() => dispatch(startOrExplain(key))}
-        />
-      );
 
   return (
     <Screen
       testID="workout"
       header={<SessionHeader occurrence={occurrence} subtitle={subtitle} trailing={finishButton} />}
-      footer={footer}
+      footer={renderFooter()}
     >
       <WorkoutEditor
         workout={workout}
@@ -122,6 +131,8 @@ export function WorkoutScreen({ occurrence, onFinish }: OccurrenceScreenProps & 
         tracking={{
           nextSetId: isDone ? undefined : findNextSet(workout)?.id,
           recordSetIds: new Set(listNewRecords(history, sets).map(({ set }) => set.id)),
+          timedSetId: setTimer?.setId,
+          onStartTimer: isDone || setTimer ? undefined : timeSet,
           onToggle: (set) => dispatch(toggleSet(key, set)),
         }}
       />

@@ -4,7 +4,7 @@ import { commitChanges } from '@/lib/records/commitChanges';
 import type { AppThunk } from '@/shell/store';
 
 import { isCompleted, type SetEntry } from './workout';
-import { buildCompleteSetChanges, buildReopenSetChanges } from './workoutSession';
+import { buildCompleteSetChanges, buildReopenSetChanges, buildStartSetTimerChanges } from './workoutSession';
 
 /** Completing a set of a paused or planned workout also runs its timer, if a timer slot is free. */
 export function toggleSet(key: string, set: SetEntry): AppThunk {
@@ -18,5 +18,15 @@ export function toggleSet(key: string, set: SetEntry): AppThunk {
       ? buildReopenSetChanges(records, occurrence, set.id)
       : buildCompleteSetChanges(records, occurrence, set.id, services.clock.getNow());
     dispatch(commitChanges(changes));
+  };
+}
+
+/** Starts the timer of a timed set in a running workout. */
+export function startSetTimer(key: string, setId: string): AppThunk {
+  return (dispatch, getState, { services }) => {
+    const { records } = getState();
+    const occurrence = getOccurrence(records, key);
+    if (occurrence)
+      dispatch(commitChanges(buildStartSetTimerChanges(records, occurrence, setId, services.clock.getNow())));
   };
 }

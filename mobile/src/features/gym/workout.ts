@@ -20,6 +20,9 @@ export type ExerciseGroup = ExerciseEntry[];
 export type Workout = ExerciseGroup[];
 
 export const MAX_SET_COUNT = definitions.Template.properties.sets.maxItems;
+export const MAX_DURATION_SEC = Math.max(
+  ...definitions.TemplateSet.properties.durationSec.anyOf.map((option) => option.maximum ?? 0),
+);
 
 /** Each exercise has its own range of `orderIndex`, so that adding a set rewrites no other exercise's records. */
 const ORDER_INDEX_STRIDE = 1000;
@@ -38,6 +41,10 @@ export function isCompleted(set: SetEntry): boolean {
 
 export function isTimedEntry({ sets }: ExerciseEntry): boolean {
   return sets.some(({ durationSec }) => durationSec !== null);
+}
+
+export function isSidedEntry({ sets }: ExerciseEntry): boolean {
+  return sets.some(({ side }) => side !== 'both');
 }
 
 export function listSets(workout: Workout): SetEntry[] {

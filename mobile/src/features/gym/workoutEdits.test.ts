@@ -5,6 +5,7 @@ import { getExercise } from './exercises';
 import { flattenWorkout, groupSets, type Workout } from './workout';
 import {
   appendRound,
+  convertSides,
   createEntry,
   insertWarmupRound,
   joinNextGroup,
@@ -100,4 +101,20 @@ test('an exercise leaves a superset without splitting the others', () => {
 
 test('removing the last set removes its exercise', () => {
   expect(removeSets([[squat], [dip, crunch]], ['squat/0', 'dip/0'])).toEqual([[crunch]]);
+});
+
+test('left and right pairs merge into one set each', () => {
+  const { sets } = buildEntry('lunge', [{ side: 'L', reps: 9 }, { side: 'R' }, { side: 'L' }, { side: 'R' }]);
+
+  expect(convertSides(sets, false, createId)).toMatchObject([
+    { side: 'both', reps: 9 },
+    { side: 'both', reps: 10 },
+  ]);
+});
+
+test('a set for both sides splits into a left and right pair', () => {
+  expect(convertSides(squat.sets, true, createId)).toMatchObject([
+    { id: 'squat/0', side: 'L' },
+    { id: 'new', side: 'R' },
+  ]);
 });

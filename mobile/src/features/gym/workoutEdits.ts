@@ -14,7 +14,7 @@ import type { WorkoutSet } from './workoutMetrics';
 export type Direction = -1 | 1;
 type IdFactory = () => string;
 
-export const DEFAULT_REST_SEC = 90;
+const DEFAULT_REST_SEC = 90;
 const DEFAULT_ROUND_COUNT = 3;
 const WARMUP_WEIGHT_RATIO = 0.5;
 const WEIGHT_STEP_KG = 2.5;
@@ -106,6 +106,20 @@ export function insertWarmupRound(sets: SetEntry[], createId: IdFactory): SetEnt
     completedAt: null,
   }));
   return [...rounds.slice(0, index), warmupRound, ...rounds.slice(index)].flat();
+}
+
+/** Turns each round into a left and right pair, or into one set for both sides. */
+export function convertSides(sets: SetEntry[], isSided: boolean, createId: IdFactory): SetEntry[] {
+  return listExerciseRounds(sets)
+    .flatMap((round) => round.slice(0, 1))
+    .flatMap((set): SetEntry[] =>
+      isSided
+        ? [
+            { ...set, side: 'L' },
+            { ...set, id: createId(), side: 'R' },
+          ]
+        : [{ ...set, side: 'both' }],
+    );
 }
 
 export function moveSet(sets: SetEntry[], set: SetEntry, direction: Direction): SetEntry[] {

@@ -9,6 +9,7 @@ import type { TimeSpan } from '@/lib/time/timeSpan';
 
 import { getExerciseHistory, type ExerciseHistory } from './exerciseHistory';
 import { findEntry, isRoundCompleted } from './setOrder';
+import { getElapsedSec, getSetTimer } from './setTimer';
 import { buildTemplateWorkout } from './templates/templates';
 import { flattenWorkout, groupSets, type Workout } from './workout';
 import { updateSets } from './workoutEdits';
@@ -58,6 +59,7 @@ function buildSessionChanges(
   const data = {
     templateId: occurrence.templateId,
     rest: null,
+    setTimer: null,
     ...session,
     ...pickReference(occurrence),
     startedAt: toIsoInstant(getStartMs(occurrence)),
@@ -93,18 +95,27 @@ export function buildWorkoutChanges(
   ];
 }
 
-/** Completes a set. In a running workout, the rest starts if that completes its round. */
+/**
+ * Completes a set, with the time on its timer if that is running.
+ * In a running workout, the rest starts if that completes its round and no other set is being timed.
+ */
 export function buildCompleteSetChanges(
   records: Records,
   occurrence: Occurrence,
   setId: string,
   nowMs: number,
 ): RecordChange[] {
-  const workout = updateSets(getWorkout(records, occurrence), [setId], { completedAt: toIsoInstant(nowMs) });
+  const timer = getSetTimer(records, occurrence);
+  const isTimed = timer?.setId === setId;
+  const workout = updateSets(getWorkout(records, occurrence), [setId], {
+    completedAt: toIsoInstant(nowMs),
+    ...(isTimed && { durationSec: Math.max(1, getElapsedSec(timer, nowMs)) }),
+  });
+  if (timer && !isTimed) return buildWorkoutChanges(records, occurrence, workout);
   const isResting = occurrence.status === 'running' && isRoundCompleted(workout, setId);
   const restSec = isResting ? (findEntry(workout, setId)?.restSec ?? 0) : 0;
   const rest = toRestPeriod(nowMs, nowMs + restSec * SECOND_MS);
-  return buildWorkoutChanges(records, occurrence, workout, { rest });
+  return buildWorkoutChanges(records, occurrence, workout, { rest, setTimer: null });
 }
 
 /** Makes a set pending again, and cancels the rest if that set started it. */
@@ -118,6 +129,21 @@ export function buildReopenSetChanges(
     completedAt && Date.parse(completedAt) === getRestSpan(records, occurrence.key)?.startMs;
   const workout = updateSets(getWorkout(records, occurrence), [setId], { completedAt: null });
   return buildWorkoutChanges(records, occurrence, workout, hasStartedRest ? { rest: null } : {});
+}
+
+/** Ends the rest, and stores the sets of an unedited template so that `setId` has a record. */
+export function buildStartSetTimerChanges(
+  records: Records,
+  occurrence: Occurrence,
+  setId: string,
+  nowMs: number,
+): RecordChange[] {
+  const setTimer = { setId, startedAt: toIsoInstant(nowMs) };
+  return buildWorkoutChanges(records, occurrence, getWorkout(records, occurrence), { rest: null, setTimer });
+}
+
+export function buildCancelSetTimerChanges(records: Records, occurrence: Occurrence): RecordChange[] {
+  return buildSessionChanges(records, occurrence, { setTimer: null });
 }
 
 export function buildSkipRestChanges(records: Records, occurrence: Occurrence): RecordChange[] {

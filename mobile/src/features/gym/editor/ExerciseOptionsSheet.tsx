@@ -16,8 +16,9 @@ import { getExercise, type Exercise } from '../exercises';
 import { formatSeconds } from '../labels';
 import { ExercisePicker } from '../picker/ExercisePicker';
 import { MAX_NOTE_LENGTH } from '../textRules';
-import { isCompleted, isTimedEntry, type Workout } from '../workout';
+import { isCompleted, isSidedEntry, isTimedEntry, type Workout } from '../workout';
 import {
+  convertSides,
   createEntry,
   findGroupIndex,
   insertWarmupRound,
@@ -45,7 +46,7 @@ export function ExerciseOptionsSheet(props: EntryEditorProps & { onClose: () => 
   const groupIndex = findGroupIndex(workout, entry);
   const nextEntry = workout[groupIndex + 1]?.[0];
   const setIds = entry.sets.map(({ id }) => id);
-  // Replacing the exercise or its unit would discard logged values.
+  // Replacing the exercise, its unit or its sides would discard logged values.
   const isUntouched = !entry.sets.some(isCompleted);
 
   function changeAndClose(changedWorkout: Workout) {
@@ -95,6 +96,16 @@ export function ExerciseOptionsSheet(props: EntryEditorProps & { onClose: () => 
             title={t('gym.exercise.timed')}
             isOn={isTimedEntry(entry)}
             onChange={(isTimed) => onChange(updateSets(workout, setIds, { durationSec: isTimed ? 0 : null }))}
+          />
+        )}
+        {isUntouched && (
+          <SwitchRow
+            icon="body-outline"
+            title={t('gym.custom.sided')}
+            isOn={isSidedEntry(entry)}
+            onChange={(isSided) =>
+              onChange(updateEntry(workout, entry, { sets: convertSides(entry.sets, isSided, createId) }))
+            }
           />
         )}
         <ActionRow

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
@@ -14,7 +14,7 @@ import { findPreviousSet, listLastSets } from '../exerciseHistory';
 import { ExerciseHistorySheet } from '../ExerciseHistorySheet';
 import { getExercise } from '../exercises';
 import { describeMuscles } from '../labels';
-import { isTimedEntry } from '../workout';
+import { isCompleted, isSidedEntry, isTimedEntry } from '../workout';
 import { appendRound, updateEntry, updateSets } from '../workoutEdits';
 import { ExerciseOptionsSheet } from './ExerciseOptionsSheet';
 import { SetOptionsSheet } from './SetOptionsSheet';
@@ -35,9 +35,15 @@ export function ExerciseSection({ tracking, ...editorProps }: ExerciseSectionPro
   const { sets, note } = entry;
   const selectedSet = sets.find(({ id }) => id === selectedSetId);
   const lastSets = listLastSets(history, exercise.id);
-  const isSided = sets.some(({ side }) => side !== 'both');
+  const isSided = isSidedEntry(entry);
+  const pendingTimedSet = sets.find((set) => set.durationSec !== null && !isCompleted(set));
   const muscles = [...exercise.primaryMuscles, ...exercise.secondaryMuscles].slice(0, isSided ? 1 : 2);
   const details = [describeMuscles(muscles), isSided && t('gym.exercise.leftAndRight')];
+
+  function startTimer(setId: string) {
+    Keyboard.dismiss();
+    tracking?.onStartTimer?.(setId);
+  }
 
   return (
     <View testID={`exercise-${exercise.id}`} style={styles.section}>
@@ -72,6 +78,15 @@ export function ExerciseSection({ tracking, ...editorProps }: ExerciseSectionPro
           onOpenOptions={() => setSelectedSetId(set.id)}
         />
       ))}
+      {pendingTimedSet && tracking?.onStartTimer && (
+        <Button
+          size="small"
+          variant="secondary"
+          icon="play"
+          label={t('gym.timer.start')}
+          onPress={() => startTimer(pendingTimedSet.id)}
+        />
+      )}
       <Button
         size="small"
         variant="ghost"

@@ -23,6 +23,10 @@ const MAX_FONT_SCALE = 1.3;
 export interface SetTracking {
   nextSetId: string | undefined;
   recordSetIds: ReadonlySet<string>;
+  /** The set whose timer is running. */
+  timedSetId: string | undefined;
+  /** Undefined while no timer can start. */
+  onStartTimer: ((setId: string) => void) | undefined;
   onToggle: (set: SetEntry) => void;
 }
 
@@ -77,7 +81,7 @@ export function SetRow({ sets, set, previousSet, tracking, onUpdate, onOpenOptio
   }
 
   function toggleSet() {
-    if (!isDone && !inputs.validateInputs()) return;
+    if (!isDone && !inputs.validateInputs(tracking?.timedSetId === set.id)) return;
     inputs.resetInputs();
     Keyboard.dismiss();
     tracking?.onToggle(set);
@@ -121,6 +125,8 @@ export function SetRow({ sets, set, previousSet, tracking, onUpdate, onOpenOptio
             <TextInput
               aria-label={t(`gym.set.fields.${field}`, { set: position })}
               inputMode={field === 'reps' ? 'numeric' : 'decimal'}
+              // The number pads of iOS have no return key; this adds a Done button above them.
+              returnKeyType="done"
               selectTextOnFocus
               placeholder={field === 'durationSec' ? '0:00' : '0'}
               placeholderTextColor={colors.textSecondary}

@@ -3,16 +3,16 @@ import { definitions } from '@/lib/records/schemas';
 import { parseDecimal } from '@/lib/text/parseDecimal';
 
 import { formatSeconds } from '../labels';
-import type { SetValues } from '../workout';
+import { MAX_DURATION_SEC, type SetValues } from '../workout';
 
 export type SetField = keyof SetValues;
 
-const { weightKg, reps, durationSec } = definitions.TemplateSet.properties;
+const { weightKg, reps } = definitions.TemplateSet.properties;
 
 export const MAX_VALUE_BY_FIELD: Record<SetField, number> = {
   weightKg: weightKg.maximum,
   reps: reps.maximum,
-  durationSec: Math.max(...durationSec.anyOf.map((option) => option.maximum ?? 0)),
+  durationSec: MAX_DURATION_SEC,
 };
 
 /** A third decimal is refused: "1,000" and "1.000" are a thousand in one language and one in another. */

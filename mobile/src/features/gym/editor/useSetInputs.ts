@@ -9,9 +9,8 @@ import { formatSetInput, parseSetInput, type SetField } from './setInput';
 interface Draft {
   text: string;
   isValid: boolean;
-  /** The value and the linked sets before the first keystroke. */
-  initialValue: number;
-  setIds: string[];
+  /** The value and the linked sets before the first keystroke. Null once the field has lost the focus. */
+  snapshot: { value: number; setIds: string[] } | null;
 }
 
 export type SetUpdater = (setIds: string[], fields: Partial<SetEntry>) => void;
@@ -25,20 +24,22 @@ export function useSetInputs(sets: SetEntry[], set: SetEntry, onUpdate: SetUpdat
   const fields: SetField[] = ['weightKg', amountField];
 
   function changeText(field: SetField, text: string) {
-    const { initialValue, setIds } = draftByField[field] ?? {
-      initialValue: set[field] ?? 0,
+    const snapshot = draftByField[field]?.snapshot ?? {
+      value: set[field] ?? 0,
       setIds: listLinkedSetIds(sets, set, field),
     };
     const value = parseSetInput(field, text);
     const isValid = value !== null && (value > 0 || field === 'weightKg' || !isCompleted(set));
-    setDraftByField({ ...draftByField, [field]: { text, isValid, initialValue, setIds } });
+    setDraftByField({ ...draftByField, [field]: { text, isValid, snapshot } });
     setErrorField(null);
-    onUpdate(setIds, { [field]: isValid ? value : initialValue });
+    onUpdate(snapshot.setIds, { [field]: isValid ? value : snapshot.value });
   }
 
   function endEditing(field: SetField) {
-    if (draftByField[field]?.isValid === false) setErrorField(field);
-    else setDraftByField((drafts) => ({ ...drafts, [field]: undefined }));
+    const draft = draftByField[field];
+    const invalidDraft = draft?.isValid === false ? { ...draft, snapshot: null } : undefined;
+    if (invalidDraft) setErrorField(field);
+    setDraftByField((drafts) => ({ ...drafts, [field]: drafts[field] && invalidDraft }));
   }
 
   return {
@@ -53,10 +54,10 @@ export function useSetInputs(sets: SetEntry[], set: SetEntry, onUpdate: SetUpdat
       setErrorField(null);
     },
     /** Returns whether the set can be completed, and shows the reason if it cannot. */
-    validateInputs(): boolean {
+    validateInputs(isTimerRunning: boolean): boolean {
       const invalidField =
         fields.find((field) => draftByField[field]?.isValid === false) ??
-        (hasValues(set) ? null : amountField);
+        (hasValues(set) || isTimerRunning ? null : amountField);
       setErrorField(invalidField);
       return invalidField === null;
     },

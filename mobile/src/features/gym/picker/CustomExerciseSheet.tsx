@@ -1,12 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { Controller, useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { ConfirmSheet } from '@/components/feedback/ConfirmSheet';
+import { FormSheet } from '@/components/form/FormSheet';
 import { TextField } from '@/components/form/TextField';
-import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/Card';
 import { Chip, ChipRow } from '@/components/ui/Chip';
@@ -39,7 +39,7 @@ export function CustomExerciseSheet(props: CustomExerciseSheetProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const records = useRecords();
-  const [confirmation, setConfirmation] = useState<'delete' | 'discard' | null>(null);
+  const [isDeleting, setIsDeleting] = useState(false);
   const storedExercise = getData(records, 'exercise', exerciseId);
   const takenNames = listExercises(records).flatMap(({ id, name }) => (id === exerciseId ? [] : name));
   const formSchema = z.object({
@@ -59,10 +59,7 @@ export function CustomExerciseSheet(props: CustomExerciseSheetProps) {
       },
     },
   });
-  const { isDirty, errors } = formState;
-  const { ref: nameRef, ...nameField } = useController({ control, name: 'name' }).field;
   const { value: options, onChange: setOptions } = useController({ control, name: 'options' }).field;
-  const closeConfirmation = () => setConfirmation(null);
 
   function storeExercise(data: RecordData<'exercise'>) {
     dispatch(commitChanges([{ collection: 'exercise', id: exerciseId, data }]));
@@ -83,17 +80,24 @@ export function CustomExerciseSheet(props: CustomExerciseSheetProps) {
   }
 
   return (
-    <BottomSheet
+    <FormSheet
       title={t(storedExercise ? 'gym.custom.edit' : 'gym.custom.create')}
-      onClose={isDirty ? () => setConfirmation('discard') : onClose}
-      footer={<Button label={t('common.save')} onPress={saveExercise} />}
+      isDirty={formState.isDirty}
+      onSave={saveExercise}
+      onClose={onClose}
     >
-      <TextField
-        ref={nameRef}
-        value={nameField.value}
-        onChangeText={nameField.onChange}
-        label={t('gym.name')}
-        error={errors.name?.message}
+      <Controller
+        control={control}
+        name="name"
+        render={({ field, fieldState }) => (
+          <TextField
+            ref={field.ref}
+            label={t('gym.name')}
+            value={field.value}
+            error={fieldState.error?.message}
+            onChangeText={field.onChange}
+          />
+        )}
       />
       <Text variant="label" color="textSecondary">
         {t('gym.custom.muscles')}
@@ -137,27 +141,18 @@ export function CustomExerciseSheet(props: CustomExerciseSheetProps) {
           size="small"
           variant="destructive"
           label={t('common.delete')}
-          onPress={() => setConfirmation('delete')}
+          onPress={() => setIsDeleting(true)}
         />
       )}
-      {storedExercise && confirmation === 'delete' && (
+      {storedExercise && isDeleting && (
         <ConfirmSheet
           title={t('gym.custom.deleteTitle', { name: storedExercise.name })}
           message={t('gym.custom.deleteMessage')}
           confirmLabel={t('common.delete')}
           onConfirm={() => storeExercise({ ...storedExercise, isArchived: true })}
-          onCancel={closeConfirmation}
+          onCancel={() => setIsDeleting(false)}
         />
       )}
-      {confirmation === 'discard' && (
-        <ConfirmSheet
-          title={t('common.discardTitle')}
-          confirmLabel={t('common.discard')}
-          cancelLabel={t('common.keepEditing')}
-          onConfirm={onClose}
-          onCancel={closeConfirmation}
-        />
-      )}
-    </BottomSheet>
+    </FormSheet>
   );
 }

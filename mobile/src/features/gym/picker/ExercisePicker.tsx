@@ -1,11 +1,12 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, Modal, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { TextField } from '@/components/form/TextField';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
+import { ModalLayer } from '@/components/ui/ModalLayer';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
@@ -30,7 +31,14 @@ interface ExercisePickerProps {
   onClose: () => void;
 }
 
-export function ExercisePicker({ mode, workout, history, onSelect, onClose }: ExercisePickerProps) {
+function PickerContent({
+  title,
+  mode,
+  workout,
+  history,
+  onSelect,
+  onClose,
+}: ExercisePickerProps & { title: string }) {
   const { t } = useTranslation();
   const { createId } = useServices().system;
   const records = useRecords();
@@ -44,7 +52,6 @@ export function ExercisePicker({ mode, workout, history, onSelect, onClose }: Ex
     (id) => exercises.find((exercise) => exercise.id === id) ?? [],
   );
   const workoutExerciseIds = new Set(workout.flat().map(({ exerciseId }) => exerciseId));
-  const title = t(mode === 'add' ? 'gym.addExercises' : 'gym.exercise.replace');
   const openCustomSheet = () => setEditedExerciseId(createId());
 
   function pressExercise(exercise: Exercise) {
@@ -106,14 +113,7 @@ export function ExercisePicker({ mode, workout, history, onSelect, onClose }: Ex
   );
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="slide"
-      aria-label={title}
-      aria-hidden={editedExerciseId !== null}
-      onRequestClose={onClose}
-    >
+    <>
       <Screen testID="exercise-picker" isScrollable={false} header={header} footer={footer}>
         <FlatList
           data={searchExercises(searchIndex, query, muscle)}
@@ -151,7 +151,17 @@ export function ExercisePicker({ mode, workout, history, onSelect, onClose }: Ex
           onClose={() => setEditedExerciseId(null)}
         />
       )}
-    </Modal>
+    </>
+  );
+}
+
+export function ExercisePicker(props: ExercisePickerProps) {
+  const { t } = useTranslation();
+  const title = t(props.mode === 'add' ? 'gym.addExercises' : 'gym.exercise.replace');
+  return (
+    <ModalLayer label={title} animationType="slide" onClose={props.onClose}>
+      <PickerContent {...props} title={title} />
+    </ModalLayer>
   );
 }
 

@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Banner } from '@/components/feedback/Banner';
 import { Card } from '@/components/ui/Card';
+import { HeroMetric } from '@/components/ui/HeroMetric';
 import { MetricRow } from '@/components/ui/MetricRow';
 import { Text } from '@/components/ui/Text';
-import { SPACING } from '@/constants/theme';
 import { useFormatter } from '@/contexts/FormatterContext';
 import type { OccurrenceScreenProps } from '@/features/items/OccurrenceRoute';
 import { BodyWeightSheet } from '@/features/settings/BodyWeightSheet';
@@ -43,14 +43,11 @@ export function TotalsCard({ occurrence, sets }: OccurrenceScreenProps & { sets:
       <Card testID="workout-totals">
         {isTimed && (
           <View accessible>
-            <View style={styles.calories}>
-              <Text testID="calories" variant="digits" style={styles.digits}>
-                {formatter.formatNumber(getCalories(records, sets, durationMs, weightKg))}
-              </Text>
-              <Text variant="headline" color="textSecondary">
-                {t('gym.summary.kcal')}
-              </Text>
-            </View>
+            <HeroMetric
+              testID="calories"
+              value={formatter.formatNumber(getCalories(records, sets, durationMs, weightKg))}
+              unit={t('gym.summary.kcal')}
+            />
             <Text variant="caption" color="textSecondary">
               {t('gym.summary.caloriesHint', { weight })}
             </Text>
@@ -88,8 +85,3 @@ export function TotalsCard({ occurrence, sets }: OccurrenceScreenProps & { sets:
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  calories: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.xs },
-  digits: { fontSize: 44, lineHeight: 54 },
-});

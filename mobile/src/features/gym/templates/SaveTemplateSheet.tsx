@@ -1,11 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { commitWithUndo } from '@/components/feedback/toast';
-import { TextField } from '@/components/form/TextField';
+import { ControlledTextField } from '@/components/form/ControlledTextField';
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button } from '@/components/ui/Button';
 import { useServices } from '@/contexts/RuntimeContext';
@@ -13,7 +13,7 @@ import { useAppDispatch, useRecords } from '@/hooks/useStore';
 import { getData } from '@/lib/records/queries';
 
 import type { Workout } from '../workout';
-import { createTemplateNameSchema, putTemplate } from './templates';
+import { createTemplateNameSchema, putTemplate, suggestTemplateName } from './templates';
 
 interface SaveTemplateSheetProps {
   workout: Workout;
@@ -36,9 +36,8 @@ export function SaveTemplateSheet({
   const sourceTemplate = sourceTemplateId === null ? null : getData(records, 'template', sourceTemplateId);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(z.object({ name: createTemplateNameSchema(records, newTemplateId) })),
-    defaultValues: { name: initialName },
+    defaultValues: { name: suggestTemplateName(records, initialName) },
   });
-  const { field, fieldState } = useController({ control, name: 'name' });
 
   function saveTemplate(templateId: string, name: string) {
     onClose();
@@ -64,12 +63,11 @@ export function SaveTemplateSheet({
         </>
       }
     >
-      <TextField
+      <ControlledTextField
         selectTextOnFocus
+        control={control}
+        name="name"
         label={t('gym.name')}
-        value={field.value}
-        error={fieldState.error?.message}
-        onChangeText={field.onChange}
         onSubmitEditing={saveNewTemplate}
       />
     </BottomSheet>

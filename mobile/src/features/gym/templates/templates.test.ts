@@ -4,7 +4,7 @@ import { createTestRuntime, type TestRuntime } from '@dev/testing/createTestRunt
 import { buildEntry, logWorkout, startWorkout } from '@dev/testing/workouts';
 
 import type { SetEntry } from '../workout';
-import { createTemplateNameSchema, putTemplate } from './templates';
+import { createTemplateNameSchema, putTemplate, suggestTemplateName } from './templates';
 
 const FROM_TEMPLATE = { templateId: 'legs' };
 
@@ -72,4 +72,11 @@ test.each([
   const { error } = createTemplateNameSchema(runtime.getRecords(), 'other').safeParse(name);
 
   expect(error?.issues[0]?.message).toBe(expectedMessage);
+});
+
+test.each([
+  ['Push', 'Push'],
+  ['LEG DAY', 'LEG DAY 2'],
+])('the name suggested for "%s" is "%s"', (name, expectedName) => {
+  expect(suggestTemplateName(runtime.getRecords(), name)).toBe(expectedName);
 });

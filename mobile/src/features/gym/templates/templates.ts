@@ -1,6 +1,7 @@
 import { i18n } from '@/lib/i18n/i18n';
 import { getStoredRecord, listRecords } from '@/lib/records/queries';
 import type { LiveRecord, RecordChange, RecordData, Records } from '@/lib/records/types';
+import { foldText } from '@/lib/text/foldText';
 
 import { findPreviousSet, listLastSets, type ExerciseHistory } from '../exerciseHistory';
 import { getExercise } from '../exercises';
@@ -29,7 +30,7 @@ export function putTemplate(templateId: string, name: string, workout: Workout):
 }
 
 /** Set ids derive from `idPrefix`, so two phones that start the same occurrence write the same records. */
-export function toWorkout(sets: readonly TemplateSet[], idPrefix: string): Workout {
+function toWorkout(sets: readonly TemplateSet[], idPrefix: string): Workout {
   return groupSets(sets.map((set, index) => ({ ...set, id: `${idPrefix}-${index}`, completedAt: null })));
 }
 
@@ -76,4 +77,13 @@ export function createTemplateNameSchema(records: Records, templateId: string) {
     id === templateId ? [] : data.name,
   );
   return createNameSchema(takenNames, i18n.t('gym.templates.duplicate'));
+}
+
+/** `name`, with the lowest number that makes it unique if a template already has it. */
+export function suggestTemplateName(records: Records, name: string): string {
+  const takenNames = new Set(listRecords(records, 'template').map(({ data }) => foldText(data.name)));
+  let suggestedName = name;
+  for (let suffix = 2; takenNames.has(foldText(suggestedName)); suffix += 1)
+    suggestedName = `${name} ${suffix}`;
+  return suggestedName;
 }

@@ -1026,6 +1026,16 @@ export interface components {
              */
             userId: string;
         };
+        /** SetTimer */
+        SetTimer: {
+            /** Setid */
+            setId: string;
+            /**
+             * Startedat
+             * Format: date-time
+             */
+            startedAt: string;
+        };
         /**
          * Source
          * @description A subscription. Fetched events, fetch errors and device calendars stay on the phone.
@@ -1285,6 +1295,7 @@ export interface components {
             /** Templateid */
             templateId: string | null;
             rest: components["schemas"]["RestPeriod"] | null;
+            setTimer?: components["schemas"]["SetTimer"] | null;
         };
         /** WorkoutSessionRecord */
         WorkoutSessionRecord: {
