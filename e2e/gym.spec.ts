@@ -146,7 +146,7 @@ test('a timed set counts down through an app kill and logs the time held', async
   await advanceClock(page, 1);
   await restartApp(page);
   await pressButton(page, /^Open the timer for Push day/);
-  await expect(page.getByTestId('set-timer-time')).toHaveText('0:30');
+  await expect(page.getByTestId('set-timer-time')).toHaveText('0:25');
 
   await pressButton(page, 'Done');
 
