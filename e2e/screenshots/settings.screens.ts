@@ -16,6 +16,7 @@ async function pickOwnBackup(page: Page, texts: Translations, replacements: [str
     files.setNextPickedFile(pairs.reduce((text, [from, to]) => text.replace(from, to), content));
   }, replacements);
   await pressRow(page, texts.backup.tasks.restore);
+  await page.getByRole('dialog').or(page.getByRole('alert')).first().waitFor();
 }
 
 const pickChangedBackup = (page: Page, texts: Translations) =>
