@@ -13,7 +13,7 @@ const testFiles = ['**/*.test.ts', '**/*.test.tsx'];
 module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', '**/generated', 'backend', 'mobile/ios', 'mobile/android']),
   expoConfig,
-  { files: ['**/*.mts'], extends: [typescriptEslint.configs.base] },
+  { files: ['**/*.mts'], extends: [typescriptEslint.configs.recommended] },
   {
     files: ['**/*.{ts,tsx,mts}'],
     rules: {

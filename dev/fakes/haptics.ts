@@ -7,5 +7,6 @@ export function createFakeHaptics(): Haptics & { playedEffects: string[] } {
     playTick: () => void playedEffects.push('tick'),
     playPress: () => void playedEffects.push('press'),
     playSuccess: () => void playedEffects.push('success'),
+    playAlert: () => void playedEffects.push('alert'),
   };
 }

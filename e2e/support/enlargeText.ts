@@ -11,24 +11,24 @@ interface Fiber {
  */
 export function enlargeText(page: Page, fontScale: number): Promise<void> {
   return page.evaluate((scale) => {
-    const updates = [...document.querySelectorAll<HTMLElement>('div[dir=auto], h1, input, textarea')].map(
-      (element) => {
-        let maxScale = scale;
-        let fiber = Object.entries(element).find(([key]) =>
-          key.startsWith('__reactFiber'),
-        )?.[1] as Fiber | null;
-        for (let depth = 0; fiber && depth < 9; depth += 1, fiber = fiber.return) {
-          const { allowFontScaling = true, maxFontSizeMultiplier = scale } = fiber.memoizedProps ?? {};
-          maxScale = Math.min(maxScale, allowFontScaling ? maxFontSizeMultiplier : 1);
-        }
-        const { fontSize, lineHeight } = getComputedStyle(element);
-        return {
-          element,
-          fontSize: parseFloat(fontSize) * maxScale,
-          lineHeight: parseFloat(lineHeight) * maxScale,
-        };
-      },
-    );
+    const updates = Array.from(
+      document.querySelectorAll<HTMLElement>('div[dir=auto], h1, input, textarea'),
+    ).map((element) => {
+      let maxScale = scale;
+      let fiber = Object.entries(element).find(([key]) =>
+        key.startsWith('__reactFiber'),
+      )?.[1] as Fiber | null;
+      for (let depth = 0; fiber && depth < 9; depth += 1, fiber = fiber.return) {
+        const { allowFontScaling = true, maxFontSizeMultiplier = scale } = fiber.memoizedProps ?? {};
+        maxScale = Math.min(maxScale, allowFontScaling ? maxFontSizeMultiplier : 1);
+      }
+      const { fontSize, lineHeight } = getComputedStyle(element);
+      return {
+        element,
+        fontSize: parseFloat(fontSize) * maxScale,
+        lineHeight: parseFloat(lineHeight) * maxScale,
+      };
+    });
     for (const { element, fontSize, lineHeight } of updates) {
       element.style.fontSize = `${fontSize}px`;
       if (lineHeight) element.style.lineHeight = `${lineHeight}px`;

@@ -1,9 +1,12 @@
 import * as ExpoHaptics from 'expo-haptics';
+import { Vibration } from 'react-native';
 
 export interface Haptics {
   playTick: () => void;
   playPress: () => void;
   playSuccess: () => void;
+  /** A full vibration, for a phone in a pocket. iOS plays the other effects only while the app is visible. */
+  playAlert: () => void;
 }
 
 export function createDeviceHaptics(): Haptics {
@@ -11,5 +14,6 @@ export function createDeviceHaptics(): Haptics {
     playTick: () => void ExpoHaptics.selectionAsync(),
     playPress: () => void ExpoHaptics.impactAsync(ExpoHaptics.ImpactFeedbackStyle.Light),
     playSuccess: () => void ExpoHaptics.notificationAsync(ExpoHaptics.NotificationFeedbackType.Success),
+    playAlert: () => Vibration.vibrate(),
   };
 }

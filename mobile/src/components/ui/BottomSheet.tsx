@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 
 import { IconButton } from './IconButton';
+import { ModalLayer } from './ModalLayer';
 import { Text } from './Text';
 
 interface BottomSheetProps {
@@ -22,14 +23,7 @@ export function BottomSheet({ title, onClose, children, footer }: BottomSheetPro
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <ModalLayer label={title} animationType="fade" onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={[styles.overlay, { backgroundColor: colors.scrim }]}>
         <Pressable
           aria-hidden
@@ -57,7 +51,7 @@ export function BottomSheet({ title, onClose, children, footer }: BottomSheetPro
           {footer && <View style={styles.footer}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </ModalLayer>
   );
 }
 
