@@ -129,7 +129,7 @@ export function WorkoutScreen({ occurrence, onFinish }: OccurrenceScreenProps & 
         onChange={saveWorkout}
         onDeleteSets={deleteSets}
         tracking={{
-          nextSetId: isDone ? undefined : findNextSet(workout)?.id,
+          nextSetId: isDone ? undefined : (setTimer?.setId ?? findNextSet(workout)?.id),
           recordSetIds: new Set(listNewRecords(history, sets).map(({ set }) => set.id)),
           timedSetId: setTimer?.setId,
           onStartTimer: isDone || setTimer ? undefined : timeSet,
