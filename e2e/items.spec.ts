@@ -55,6 +55,40 @@ test('editing this and following leaves the earlier occurrences', async ({ page 
   await expectArcs(page, ['12:00-12:30']);
 });
 
+test('one occurrence can be moved past the last day of its series', async ({ page }) => {
+  await openApp(page);
+  await pressButton(page, 'Add item');
+  await page.getByRole('textbox', { name: 'Title' }).fill('Walk');
+  await pressButton(page, /^Repeat/);
+  await page.getByRole('radio', { name: 'Daily' }).click();
+  await page.getByRole('switch', { name: 'End the repeat' }).click();
+  await pressButton(page, 'Done');
+  await pressButton(page, 'Save');
+
+  await openItem(page, 'Walk');
+  await pressButton(page, 'Edit');
+  await pickDateTime(page, 'Date', '2027-03-01');
+  await pressButton(page, 'Save');
+  await pressButton(page, /^This one/);
+
+  await expect(findText(page, 'Nothing planned — tap +')).toBeVisible();
+});
+
+test('Undo reverts an edit of a series', async ({ page }) => {
+  await openApp(page);
+  await addItem(page, { title: 'Walk', time: '12:00', length: 30, repeat: 'Daily' });
+  await openItem(page, 'Walk');
+  await pressButton(page, 'Edit');
+  await pickDateTime(page, 'Start time', '15:00');
+  await pressButton(page, 'Save');
+  await pressButton(page, /^All/);
+  await expectArcs(page, ['15:00-15:30']);
+
+  await pressButton(page, 'Undo');
+
+  await expectArcs(page, ['12:00-12:30']);
+});
+
 test('deleting a series says how many finished entries it removes', async ({ page }) => {
   await openApp(page, { data: 'demo', now: '2027-01-11T14:40', path: '/item/demo-gym_2027-01-11' });
 

@@ -1,4 +1,4 @@
-import { expect, test } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
 
 import { addItem, findText, openApp, pressButton, restartApp } from './support/app';
 import { expectArcs, getCursorMinute, holdTime, measureArcs, tapTime, turnWheel } from './support/wheel';
@@ -93,8 +93,8 @@ test('the dial ticks once for each hour it passes', async ({ page }) => {
   ]);
 });
 
-test('the dial coasts after a flick', async ({ page }) => {
-  await openApp(page);
+/** Flicks the dial counter-clockwise. */
+async function flickWheel(page: Page) {
   const box = (await page.getByTestId('wheel').boundingBox())!;
   const session = await page.context().newCDPSession(page);
   // Explicit timestamps give the flick the same speed on any machine. Its 60 px turn the dial by under 2 hours.
@@ -112,8 +112,26 @@ test('the dial coasts after a flick', async ({ page }) => {
   await sendMouseEvent('mousePressed', 0);
   for (const step of [1, 2, 3, 4, 5, 6]) await sendMouseEvent('mouseMoved', step);
   await sendMouseEvent('mouseReleased', 6);
+}
+
+test('the dial coasts after a flick', async ({ page }) => {
+  await openApp(page);
+
+  await flickWheel(page);
 
   await expect.poll(() => getCursorMinute(page)).toBeGreaterThan(12 * 60);
+});
+
+test("a drag from a corner of the wheel's square does not turn the dial", async ({ page }) => {
+  await openApp(page);
+  const box = (await page.getByTestId('wheel').boundingBox())!;
+
+  await page.mouse.move(box.x + 10, box.y + 10);
+  await page.mouse.down();
+  await page.mouse.move(box.x + 10, box.y + 150, { steps: 8 });
+  await page.mouse.up();
+
+  await expect(page.getByTestId('cursor-time')).toHaveText('09:00');
 });
 
 test('tapping an arc opens its detail', async ({ page }) => {

@@ -7,9 +7,9 @@ import { goBack } from '@/lib/navigation';
 import { commitChanges } from '@/lib/records/commitChanges';
 
 import { buildDeletion } from './deleteChanges';
-import type { SeriesScope } from './editChanges';
+import { SERIES_SCOPES, type SeriesScope } from './editChanges';
 import type { OccurrenceScreenProps } from './OccurrenceRoute';
-import { ScopeSheet, SERIES_SCOPES } from './ScopeSheet';
+import { ScopeSheet } from './ScopeSheet';
 
 /** Confirms a deletion, then leaves the screen. */
 export function DeleteSheet({ occurrence, onClose }: OccurrenceScreenProps & { onClose: () => void }) {

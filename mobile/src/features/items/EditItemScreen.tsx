@@ -1,39 +1,34 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { commitWithUndo } from '@/components/feedback/toast';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import { commitChanges } from '@/lib/records/commitChanges';
 import { getData } from '@/lib/records/queries';
 import type { Item, Records } from '@/lib/records/types';
 
 import { createItem } from './createItem';
-import { buildEditChanges, type SeriesScope } from './editChanges';
+import type { SeriesScope } from './editChanges';
 import { ItemForm } from './form/ItemForm';
+import { buildEditChanges, listEditScopes } from './itemEdit';
 import { pickPlanFields, type Occurrence } from './occurrence';
 import { OccurrenceRoute, type OccurrenceScreenProps } from './OccurrenceRoute';
 import { getRepeatWeekdays } from './recurrence';
-import { ScopeSheet, SERIES_SCOPES } from './ScopeSheet';
+import { ScopeSheet } from './ScopeSheet';
 
 const DEFAULT_TIME = '09:00';
 
 function buildInitialItem(records: Records, occurrence: Occurrence): Item {
   const storedItem = getData(records, 'item', occurrence.itemId);
   const item = createItem({ ...storedItem, ...pickPlanFields(occurrence) });
-  // An occurrence can lie after the end of its series if it was moved or has a status; the form must accept that.
-  const hasEnded = item.repeatUntil !== null && item.repeatUntil < item.startDate;
-  const weekdays = storedItem?.repeat === 'weekly' ? getRepeatWeekdays(storedItem) : [];
-  return { ...item, weekdays, repeatUntil: hasEnded ? item.startDate : item.repeatUntil };
+  // Explicit, since a weekly repeat without weekdays would follow the date of a moved occurrence.
+  return { ...item, weekdays: storedItem?.repeat === 'weekly' ? getRepeatWeekdays(storedItem) : [] };
 }
 
-/** The type and the repeat rule belong to the series, so changing them rules out "this one". */
-function listScopes(initialItem: Item, draft: Item): SeriesScope[] {
-  const isMoved = draft.startDate !== initialItem.startDate;
-  const isRuleChanged =
-    draft.type !== initialItem.type ||
-    draft.repeat !== initialItem.repeat ||
-    draft.repeatUntil !== initialItem.repeatUntil ||
-    (!isMoved && String(draft.weekdays) !== String(initialItem.weekdays));
-  return SERIES_SCOPES.filter((scope) => scope !== 'this' || !isRuleChanged);
+interface Submission {
+  draft: Item;
+  scopes: SeriesScope[];
+  closeForm: () => void;
 }
 
 function EditItemForm({ occurrence }: OccurrenceScreenProps) {
@@ -41,19 +36,27 @@ function EditItemForm({ occurrence }: OccurrenceScreenProps) {
   const { store, services } = useRuntime();
   const [initialItem] = useState(() => buildInitialItem(store.getState().records, occurrence));
   const [newItemId] = useState(services.system.createId);
-  const [submission, setSubmission] = useState<{ draft: Item; closeForm: () => void } | null>(null);
+  const [submission, setSubmission] = useState<Submission | null>(null);
 
-  function saveEdit(draft: Item, scope: SeriesScope, closeForm: () => void) {
+  function buildChanges(draft: Item, scope: SeriesScope) {
+    return buildEditChanges(store.getState().records, { occurrence, draft, scope, newItemId });
+  }
+
+  function saveSeriesEdit({ draft, closeForm }: Submission, scope: SeriesScope) {
     setSubmission(null);
     closeForm();
-    store.dispatch(
-      commitChanges(buildEditChanges(store.getState().records, { occurrence, draft, scope, newItemId })),
-    );
+    store.dispatch(commitWithUndo(buildChanges(draft, scope), t('items.saved', { title: draft.title })));
   }
 
   function submitDraft(draft: Item, closeForm: () => void) {
-    if (occurrence.occurrenceDate) setSubmission({ draft, closeForm });
-    else saveEdit(draft, 'all', closeForm);
+    if (occurrence.occurrenceDate === null) {
+      closeForm();
+      store.dispatch(commitChanges(buildChanges(draft, 'all')));
+      return;
+    }
+    const scopes = listEditScopes(store.getState().records, occurrence, draft);
+    if (scopes.length > 0) setSubmission({ draft, scopes, closeForm });
+    else closeForm();
   }
 
   return (
@@ -61,8 +64,8 @@ function EditItemForm({ occurrence }: OccurrenceScreenProps) {
       {submission && (
         <ScopeSheet
           title={t('items.editScopeTitle')}
-          scopes={listScopes(initialItem, submission.draft)}
-          onSelect={(scope) => saveEdit(submission.draft, scope, submission.closeForm)}
+          scopes={submission.scopes}
+          onSelect={(scope) => saveSeriesEdit(submission, scope)}
           onClose={() => setSubmission(null)}
         />
       )}

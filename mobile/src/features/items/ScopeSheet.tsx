@@ -6,8 +6,6 @@ import { ListRow } from '@/components/ui/ListRow';
 
 import type { SeriesScope } from './editChanges';
 
-export const SERIES_SCOPES: SeriesScope[] = ['this', 'following', 'all'];
-
 interface ScopeSheetProps {
   title: string;
   scopes: SeriesScope[];

@@ -1,8 +1,7 @@
 import { getData, listRecords, listSessionRecords } from '@/lib/records/queries';
 import type { RecordChange, Records } from '@/lib/records/types';
-import { addDays } from '@/lib/time/localDate';
 
-import { putItem, putOverride, type SeriesScope } from './editChanges';
+import { putItem, putOverride, putSeriesEnd, type SeriesScope } from './editChanges';
 import type { Occurrence, OccurrenceReference } from './occurrence';
 
 const OCCURRENCE_COLLECTIONS = [
@@ -33,8 +32,7 @@ function buildSeriesChange(
   if (!item || !occurrenceDate || scope === 'all') return putItem(itemId, null);
   if (scope === 'this') return putOverride(itemId, occurrenceDate, null);
   if (occurrenceDate <= item.startDate && !hasOtherRecords) return putItem(itemId, null);
-  const hasEnded = item.repeatUntil !== null && item.repeatUntil < occurrenceDate;
-  return putItem(itemId, hasEnded ? item : { ...item, repeatUntil: addDays(occurrenceDate, -1) });
+  return putSeriesEnd(itemId, item, occurrenceDate);
 }
 
 /** Deletes the occurrences in `scope` with their statuses, timers and logs. Needs the loaded history. */

@@ -359,6 +359,11 @@ describeTable(
   Friseur morgen 15h | Friseur | | 03-11 | 15:00
   Friseur Sa 11 | Friseur | | 03-13 | 11:00
   Fasten 16h | Fasten | 960
+  Telko um 9h30 | Telko | | | 09:30
+  Telko 14h30 | Telko | | | 14:30
+  Telko 1h30 | Telko | 90
+  Lernen von 9 bis halb 12 | Lernen | 150 | | 09:00
+  Lernen halb drei bis halb fünf | Lernen | 120 | | 14:30
   Bericht Ende des Monats | Bericht | | 03-31
   `,
 );

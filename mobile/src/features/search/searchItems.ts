@@ -3,7 +3,7 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 import { getOccurrence, getOccurrenceKey, resolveOccurrence } from '@/features/items/occurrence';
 import { listRecords, listShard } from '@/lib/records/queries';
 import { GLOBAL_SHARD } from '@/lib/records/shardNames';
-import type { Item, LiveRecord, PlanFields, Records } from '@/lib/records/types';
+import type { Item, LiveRecord, PlanFields, Records, RecordTable } from '@/lib/records/types';
 import { foldText } from '@/lib/text/foldText';
 import { addDays, type LocalDate } from '@/lib/time/localDate';
 
@@ -49,11 +49,11 @@ function listShardEntries(records: Records, shardName: string): IndexEntry[] {
 }
 
 /** Weekly shards are named by date, so their names sort chronologically. */
-function listStoredWeekNames({ tables }: Records): string[] {
-  const shardNames = new Set([...tables.item.shards.keys(), ...tables.occurrenceOverride.shards.keys()]);
+const listStoredWeekNames = weakMapMemoize((items: RecordTable, overrides: RecordTable) => {
+  const shardNames = new Set([...items.shards.keys(), ...overrides.shards.keys()]);
   shardNames.delete(GLOBAL_SHARD);
   return [...shardNames].sort();
-}
+});
 
 /** One test per word of `query`. A word also matches with "ae", "oe" and "ue" read as umlauts. */
 function createWordMatchers(query: string): ((foldedText: string) => boolean)[] {
@@ -85,20 +85,20 @@ function findSeriesKey(records: Records, itemId: string, item: Item, today: Loca
 export function searchItems(records: Records, query: string, today: LocalDate): SearchSection[] {
   const matchers = createWordMatchers(query);
   if (matchers.length === 0) return [];
-  const isMatch = ({ text }: IndexEntry) => matchers.every((matchesWord) => matchesWord(text));
-  const seriesIds = new Set(
-    listShardEntries(records, GLOBAL_SHARD)
-      .filter(isMatch)
-      .map(({ itemId }) => itemId),
-  );
+  const listMatches = (shardName: string) =>
+    matchers.reduce(
+      (entries, matchesWord) => entries.filter(({ text }) => matchesWord(text)),
+      listShardEntries(records, shardName),
+    );
+  const seriesIds = new Set(listMatches(GLOBAL_SHARD).map(({ itemId }) => itemId));
   const repeating = listShard(records, 'item', GLOBAL_SHARD).flatMap(({ id, data }) =>
     seriesIds.has(id) ? (findSeriesKey(records, id, data, today) ?? []) : [],
   );
 
   const upcoming: string[] = [];
   const past: string[] = [];
-  for (const shardName of listStoredWeekNames(records)) {
-    for (const { key, itemId, plan } of listShardEntries(records, shardName).filter(isMatch)) {
+  for (const shardName of listStoredWeekNames(records.tables.item, records.tables.occurrenceOverride)) {
+    for (const { key, itemId, plan } of listMatches(shardName)) {
       const isOverride = key !== itemId;
       if (isOverride && (seriesIds.has(itemId) || !getOccurrence(records, key))) continue;
       (plan.startDate >= today || records.openTodoIds.has(key) ? upcoming : past).push(key);

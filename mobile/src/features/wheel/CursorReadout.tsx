@@ -12,8 +12,8 @@ import { useTheme } from '@/contexts/ThemeContext';
 import { isTimedEntry, type DayEntry } from '@/features/items/dayPlan';
 import { fromEpochDay, getMinuteOfDay, MINUTES_PER_DAY } from '@/lib/time/localDate';
 
-import { SNAP_MINUTES, type ArcEdit } from './arcEdit';
-import { getCursorFocus } from './cursorFocus';
+import type { ArcEdit } from './arcEdit';
+import { getCursorFocus, snapCursorForward } from './cursorFocus';
 import { describeCenter, describeEdit } from './describeCenter';
 import { CENTER_RADIUS, DIAL_SIZE, LABEL_RADIUS, wrapMinute } from './geometry';
 import { useCursorMinute } from './useCursorMinute';
@@ -73,9 +73,7 @@ export function CursorReadout({
   const { entry } = text;
 
   function stepThroughEntries({ nativeEvent }: AccessibilityActionEvent) {
-    const startMinutes = timedEntries.map(
-      ({ startMinute }) => Math.ceil(startMinute / SNAP_MINUTES) * SNAP_MINUTES,
-    );
+    const startMinutes = timedEntries.map(({ startMinute }) => snapCursorForward(startMinute));
     const targetMinute =
       nativeEvent.actionName === 'increment'
         ? startMinutes.find((start) => start > minute)
@@ -94,7 +92,8 @@ export function CursorReadout({
     <View style={styles.overlay}>
       <View
         accessible
-        role="slider"
+        // `role="slider"` would not give the view the adjustable trait on iOS.
+        accessibilityRole="adjustable"
         aria-label={t('wheel.label')}
         aria-valuemin={0}
         aria-valuemax={MINUTES_PER_DAY}

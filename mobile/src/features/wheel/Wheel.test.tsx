@@ -16,7 +16,10 @@ import * as dialShapes from './dialShapes';
 beforeEach(async () => {
   jest.useFakeTimers();
   const services = createFakeServices();
-  await writeSeed(services, [buildItemChange('Call')]);
+  await writeSeed(services, [
+    buildItemChange('Call'),
+    buildItemChange('Pills', { startTime: '23:57', durationMin: 1 }),
+  ]);
   await startApp(services).waitForHistory();
   render(
     <AppProviders services={services}>
@@ -28,13 +31,26 @@ beforeEach(async () => {
   await act(() => jest.advanceTimersByTimeAsync(1000));
 });
 
-test('a screen reader steps through the items', async () => {
-  fireEvent(screen.getByRole('slider'), 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+async function stepForward() {
+  fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'increment' },
+  });
   await act(() => jest.advanceTimersByTimeAsync(100));
+}
 
-  expect(screen.getByRole('slider')).toHaveAccessibilityValue({
+test('a screen reader steps through the items', async () => {
+  await stepForward();
+
+  expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({
     text: '10:00, Planned, Call, 10:00 – 10:30',
   });
+});
+
+test('a screen reader reaches a one-minute item just before midnight', async () => {
+  await stepForward();
+  await stepForward();
+
+  expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: /Pills, 23:57/ });
 });
 
 test('dragging the dial re-renders no arc', async () => {

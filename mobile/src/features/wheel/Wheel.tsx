@@ -19,7 +19,7 @@ import {
   type LocalDate,
 } from '@/lib/time/localDate';
 
-import { SNAP_MINUTES } from './arcEdit';
+import { snapCursorForward } from './cursorFocus';
 import { CursorReadout } from './CursorReadout';
 import { Dial } from './Dial';
 import { ArcMarkers, HourMarkers } from './DialMarkers';
@@ -72,11 +72,7 @@ export function Wheel({ date, isFollowingNow, entries, importedEntries }: WheelP
   const nowCursor = toCursor(getLocalDate(nowMs), getMinuteOfDay(nowMs));
   const [initialCursor] = useState(() => {
     const firstMinute = entries.find(isTimedEntry)?.startMinute ?? toMinuteOfDay(wakeTime);
-    const snappedMinute = Math.min(
-      Math.ceil(firstMinute / SNAP_MINUTES) * SNAP_MINUTES,
-      MINUTES_PER_DAY - SNAP_MINUTES,
-    );
-    return isFollowingNow ? nowCursor : toCursor(date, snappedMinute);
+    return isFollowingNow ? nowCursor : toCursor(date, snapCursorForward(firstMinute));
   });
   const cursor = useSharedValue(initialCursor);
   const rotationStyle = useAnimatedStyle(() => ({

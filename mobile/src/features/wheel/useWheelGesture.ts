@@ -1,5 +1,5 @@
-import { Gesture } from 'react-native-gesture-handler';
-import { useSharedValue, withDecay, type SharedValue } from 'react-native-reanimated';
+import { Gesture, type GestureStateManager, type GestureTouchEvent } from 'react-native-gesture-handler';
+import { cancelAnimation, useSharedValue, withDecay, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { MINUTES_PER_DAY } from '@/lib/time/localDate';
@@ -42,6 +42,7 @@ export function useWheelGesture({
 }: WheelGestureOptions) {
   const lastFingerMinute = useSharedValue(0);
   const holdDeltaMinutes = useSharedValue(0);
+  const isCoasting = useSharedValue(false);
   // Fixed for a spin: the rows above the wheel change at midnight, which moves the view under the finger.
   const viewOrigin = useSharedValue({ x: 0, y: 0 });
   const center = size / 2;
@@ -63,10 +64,21 @@ export function useWheelGesture({
     return deltaMinutes;
   }
 
+  /** Leaves a drag that starts in a corner of the square to the page's scroll view. */
+  function failOutsideDial(
+    { allTouches: [touch] }: GestureTouchEvent,
+    stateManager: GestureStateManager,
+  ): void {
+    'worklet';
+    if (touch && Math.hypot(touch.x - center, touch.y - center) > center) stateManager.fail();
+  }
+
   const spin = Gesture.Pan()
     .withTestId('wheel-spin')
     .minDistance(SPIN_START_DISTANCE)
+    .onTouchesDown(failOutsideDial)
     .onBegin(({ x, y, absoluteX, absoluteY }) => {
+      if (isCoasting.get()) cancelAnimation(cursor);
       viewOrigin.set({ x: absoluteX - x, y: absoluteY - y });
       trackFinger(x, y);
     })
@@ -82,12 +94,16 @@ export function useWheelGesture({
       const radiansPerSecond = (offsetX * velocityY - offsetY * velocityX) / radius ** 2;
       const velocity = (-radiansPerSecond / (2 * Math.PI)) * MINUTES_PER_DAY;
       const limitedVelocity = Math.sign(velocity) * Math.min(Math.abs(velocity), MAX_SPIN_MINUTES_PER_SECOND);
-      cursor.set(withDecay({ velocity: limitedVelocity, deceleration: DECELERATION }));
+      isCoasting.set(true);
+      cursor.set(
+        withDecay({ velocity: limitedVelocity, deceleration: DECELERATION }, () => isCoasting.set(false)),
+      );
     });
 
   const hold = Gesture.Pan()
     .withTestId('wheel-hold')
     .activateAfterLongPress(HOLD_DURATION_MS)
+    .onTouchesDown(failOutsideDial)
     .onStart(({ x, y }) => {
       trackFinger(x, y);
       holdDeltaMinutes.set(0);

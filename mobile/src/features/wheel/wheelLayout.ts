@@ -37,7 +37,7 @@ export interface WheelLayout {
 
 type PlacedEntry = Pick<WheelArc, 'entry' | 'ringIndex' | 'startMinute' | 'endMinute'>;
 
-function getVisibleRange(entry: TimedEntry): MinuteRange {
+export function getVisibleRange(entry: TimedEntry): MinuteRange {
   const startMinute = Math.min(Math.round(entry.startMinute), MINUTES_PER_DAY - MIN_ARC_MINUTES);
   return { startMinute, endMinute: Math.max(Math.round(entry.endMinute), startMinute + MIN_ARC_MINUTES) };
 }

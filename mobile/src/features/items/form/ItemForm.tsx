@@ -20,7 +20,7 @@ import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { goBack } from '@/lib/navigation';
 import type { Item } from '@/lib/records/types';
 
-import { itemFormSchema } from './itemFormSchema';
+import { createItemFormSchema } from './itemFormSchema';
 import { KindField } from './KindField';
 import { OptionFields } from './OptionFields';
 import { ScheduleFields } from './ScheduleFields';
@@ -39,7 +39,7 @@ export function ItemForm({ mode, initialItem, defaultTime, onSubmit, children }:
   const { t } = useTranslation();
   const { control, setValue, handleSubmit, formState } = useForm<Item>({
     defaultValues: initialItem,
-    resolver: zodResolver(itemFormSchema),
+    resolver: zodResolver(createItemFormSchema(initialItem.repeatUntil)),
   });
   const { errors, isDirty, isSubmitted, submitCount } = formState;
   const item = useWatch({ control }) as Item;

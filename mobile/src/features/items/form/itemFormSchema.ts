@@ -5,7 +5,7 @@ import { definitions } from '@/lib/records/schemas';
 import { MAX_SPAN_DAYS } from '@/lib/records/shardNames';
 import type { Item } from '@/lib/records/types';
 import { cleanLine, cleanText } from '@/lib/text/cleanText';
-import { MINUTES_PER_DAY } from '@/lib/time/localDate';
+import { MINUTES_PER_DAY, type LocalDate } from '@/lib/time/localDate';
 
 export const MAX_TITLE_LENGTH = definitions.Item.properties.title.maxLength;
 export const MAX_DURATION_MIN = MAX_SPAN_DAYS * MINUTES_PER_DAY;
@@ -36,22 +36,30 @@ export function getTitleError(title: string): string | undefined {
     : undefined;
 }
 
-/** The controls only produce well-typed values, so this checks what the user can get wrong. */
-export const itemFormSchema = z
-  .custom<Item>()
-  .transform(normalizeItem)
-  .superRefine((item, context) => {
-    const notesLength = [...item.notes].length;
-    const hasEndBeforeStart = item.repeatUntil !== null && item.repeatUntil < item.startDate;
-    const messageByField = {
-      title: getTitleError(item.title),
-      durationMin: !isValidDuration(item.durationMin) && i18n.t('items.errors.duration'),
-      repeatUntil: hasEndBeforeStart && i18n.t('items.errors.repeatUntil'),
-      notes:
-        notesLength > MAX_NOTES_LENGTH &&
-        i18n.t('items.errors.tooLong', { max: MAX_NOTES_LENGTH, length: notesLength }),
-    };
-    for (const [field, message] of Object.entries(messageByField)) {
-      if (message) context.addIssue({ code: 'custom', path: [field], message });
-    }
-  });
+/**
+ * The controls only produce well-typed values, so this checks what the user can get wrong. `initialRepeatUntil` is
+ * always accepted, since one occurrence can be moved past the end of its series.
+ */
+export function createItemFormSchema(initialRepeatUntil: LocalDate | null) {
+  return z
+    .custom<Item>()
+    .transform(normalizeItem)
+    .superRefine((item, context) => {
+      const notesLength = [...item.notes].length;
+      const hasEndBeforeStart =
+        item.repeatUntil !== null &&
+        item.repeatUntil !== initialRepeatUntil &&
+        item.repeatUntil < item.startDate;
+      const messageByField = {
+        title: getTitleError(item.title),
+        durationMin: !isValidDuration(item.durationMin) && i18n.t('items.errors.duration'),
+        repeatUntil: hasEndBeforeStart && i18n.t('items.errors.repeatUntil'),
+        notes:
+          notesLength > MAX_NOTES_LENGTH &&
+          i18n.t('items.errors.tooLong', { max: MAX_NOTES_LENGTH, length: notesLength }),
+      };
+      for (const [field, message] of Object.entries(messageByField)) {
+        if (message) context.addIssue({ code: 'custom', path: [field], message });
+      }
+    });
+}

@@ -130,6 +130,7 @@ export const germanGrammar: Grammar = {
       ...durationSources.map((source) => `(?<!\\d ?km )(?<fromNow>in) ${source}`),
       // "8h" is a time after a preposition or with minutes, and otherwise a length. From "13h" on, a time is likelier.
       `(?:${REQUIRED_AT}|(?=\\d\\d:))${START}(?:${RANGE_SEPARATOR}${END})? ?h`,
+      `(?:${REQUIRED_AT}|(?<!\\bfue?r |fasten )(?=1[3-9]|2[0-3]))(?<start>${HOUR})h(?<minutesAfter>[0-5]\\d)`,
       `(?:von )?(?<start>[6-9]|[12]\\d)${RANGE_SEPARATOR}(?<end>[12]\\d) ?h`,
       `(?<!\\b(?:fue?r|ca\\.?) |fasten |\\d ?- ?|bis )(?<start>1[3-9]|2[0-3]) ?h(?! lang| fasten| ?\\d+ ?m)`,
     ]),
@@ -140,7 +141,8 @@ export const germanGrammar: Grammar = {
       ),
     ),
     ...createRules('time', [
-      `(?:von |um )?(?<hourFraction>halb) ${START} bis ${END}${OCLOCK}?`,
+      `(?:von |um )?(?<hourFraction>halb) ${START} bis (?:(?<endHalf>halb) )?${END}${OCLOCK}?`,
+      `(?:von |um )?${NOT_AFTER_LABEL}${START}${OCLOCK}? bis (?<endHalf>halb) ${END}${OCLOCK}?`,
       `${AT}(?:${RELATIVE_MINUTES} )?(?<hourFraction>halb|(?:drei ?)?viertel) ${START}${OCLOCK}?`,
       `${AT}${NOT_AFTER_LABEL}${RELATIVE_MINUTES} ${START}${OCLOCK}?${NOT_BEFORE_UNIT}`,
       `(?:von|ab|um) ${START}${OCLOCK}?${RANGE_SEPARATOR}${END}${OCLOCK}?${NOT_BEFORE_UNIT}`,

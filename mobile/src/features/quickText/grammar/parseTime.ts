@@ -90,7 +90,7 @@ function disambiguateStart(start: Clock, { period, hint }: PeriodEvidence, gramm
 
 /**
  * Reads `start` and `meridiem`, the spoken offsets `minutesAfter`, `minutesBefore` and `hourFraction`, and for a
- * range `end` and `endMeridiem`. Returns null if a time does not exist.
+ * range `end`, `endMeridiem` and `endHalf`. Returns null if a time does not exist.
  */
 export function parseTime(captures: Captures, evidence: PeriodEvidence, grammar: Grammar): TimeSpan | null {
   const namedStart = captures.start ? parseClock(captures.start, captures.meridiem, grammar) : null;
@@ -101,8 +101,9 @@ export function parseTime(captures: Captures, evidence: PeriodEvidence, grammar:
   const start = { ...namedStart, minutes: startMinutes < 0 ? startMinutes + DAY_MIN : startMinutes };
   if (!captures.end) return { startMin: disambiguateStart(start, evidence, grammar), durationMin: null };
 
-  const end = parseClock(captures.end, captures.endMeridiem, grammar);
-  if (!end) return null;
+  const namedEnd = parseClock(captures.end, captures.endMeridiem, grammar);
+  if (!namedEnd) return null;
+  const end = captures.endHalf ? { ...namedEnd, minutes: namedEnd.minutes - 30 } : namedEnd;
 
   let startMin = disambiguateStart(start, evidence, grammar);
   if (!start.isExact && captures.endMeridiem) {
