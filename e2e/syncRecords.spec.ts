@@ -5,6 +5,7 @@ import { createBackup } from '@/features/backup/createBackup';
 import { restoreBackup } from '@/features/backup/restoreBackup';
 import { buildOccurrenceChanges, putItem } from '@/features/items/editChanges';
 import { getOccurrence, getOccurrenceKey } from '@/features/items/occurrence';
+import { selectProfile, updateProfile } from '@/features/settings/profile';
 import { selectOutbox } from '@/features/sync/pendingRecords';
 import { finishOccurrence } from '@/features/timers/timerActions';
 import type { ApiSchemas } from '@/lib/api/client';
@@ -86,6 +87,19 @@ for (const [name, repeat, occurrenceDate] of [
     }
   });
 }
+
+test("a setting changed before a phone's first sync keeps the account's other settings", async () => {
+  const [deviceA, deviceB] = await createDevicePair();
+  deviceA.dispatch(updateProfile({ weightKg: 65.5, wakeTime: '05:00' }));
+  await syncDevices(deviceA);
+  deviceB.dispatch(updateProfile({ wakeTime: '06:30' }));
+
+  await syncDevices(deviceB, deviceA);
+
+  for (const { store } of [deviceA, deviceB]) {
+    expect(selectProfile(store.getState())).toMatchObject({ weightKg: 65.5, wakeTime: '06:30' });
+  }
+});
 
 test('an edit made during a push is pushed afterwards', async () => {
   const [deviceA, deviceB] = await createDevicePair();

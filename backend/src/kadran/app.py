@@ -1,5 +1,6 @@
 """Assembles the FastAPI application."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -60,6 +61,8 @@ def create_app(settings: Settings, services: Services, source_settings: SourceSe
 
 @asynccontextmanager
 async def lifespan(app: FastAPI) -> AsyncIterator[None]:
+    # Otherwise each full collection scans all imported modules and schemas, and blocks every request.
+    gc.freeze()
     scheduler = start_scheduler(app.state.engine, app.state.jobs)
     async with app.state.change_listener.run_in_background():
         yield

@@ -28,8 +28,9 @@ def validate_batch(
     """Return the newest valid version of each record, and the rejections."""
     record_by_key: dict[tuple[str, str], ValidRecord] = {}
     rejected = []
+    max_updated_at = now + MAX_CLOCK_SKEW
     for raw_record in raw_records:
-        result = validate_record(raw_record, now)
+        result = validate_record(raw_record, max_updated_at)
         if isinstance(result, str):
             collection, record_id = get_text(raw_record, "collection"), get_text(raw_record, "id")
             rejected.append(RejectedRecord(collection=collection, id=record_id, code=result))
@@ -40,7 +41,7 @@ def validate_batch(
     return list(record_by_key.values()), rejected
 
 
-def validate_record(raw_record: object, now: datetime) -> ValidRecord | RejectionCode:
+def validate_record(raw_record: object, max_updated_at: datetime) -> ValidRecord | RejectionCode:
     try:
         # Strict validation reads dates from strings only in JSON mode. Encoding fails on a lone surrogate.
         raw_json = to_json(raw_record)
@@ -53,7 +54,7 @@ def validate_record(raw_record: object, now: datetime) -> ValidRecord | Rejectio
         record.data = None
     elif record.data is None:
         return "invalid_record"
-    if record.updated_at > now + MAX_CLOCK_SKEW:
+    if record.updated_at > max_updated_at:
         return "future_timestamp"
     normalized_json = to_json(record, by_alias=True)
     if contains_nul(normalized_json):

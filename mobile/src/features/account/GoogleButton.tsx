@@ -6,7 +6,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 
-// Google's sign-in branding guidelines fix these colours and the logo, so they are not theme tokens.
+// Not theme tokens: https://developers.google.com/identity/branding-guidelines fixes these colours.
 const COLORS_BY_SCHEME = {
   light: { backgroundColor: '#FFFFFF', borderColor: '#747775', color: '#1F1F1F' },
   dark: { backgroundColor: '#131314', borderColor: '#8E918F', color: '#E3E3E3' },
@@ -29,7 +29,7 @@ interface GoogleButtonProps {
   onPress: () => void;
 }
 
-/** The SDK's button has a fixed size and would be less prominent than Apple's, which the guidelines forbid. */
+/** The SDK's button has a fixed size and would be less prominent than Apple's, which the guidelines rule out. */
 export function GoogleButton({ height, cornerRadius, onPress }: GoogleButtonProps) {
   const { t } = useTranslation();
   const { color, ...boxColors } = COLORS_BY_SCHEME[useTheme().scheme];

@@ -1,4 +1,5 @@
 import { getSchemaHash, saveCheckpoint, type Checkpoint } from './checkpoint';
+import { combineProfiles } from './combineProfiles';
 import { sendSyncRequest, type SyncRun } from './syncRun';
 import { syncStateChanged } from './syncSlice';
 import { mergeWireRecords } from './wireRecords';
@@ -17,6 +18,7 @@ export async function pullRecords(run: SyncRun, initialCheckpoint: Checkpoint): 
     const page = await sendSyncRequest(run, (options) =>
       run.api.GET('/sync', { ...options, params: { query: { since: cursor, limit } } }),
     );
+    if (lastSyncedAtMs === null) run.dispatch(combineProfiles(page.records));
     const { mergedCount, hasSkipped } = run.dispatch(mergeWireRecords(page.records));
     hasMore = page.hasMore;
     checkpoint = saveCheckpoint(run, {

@@ -3,6 +3,7 @@ import { getRecordKey, getStoredRecord } from '@/lib/records/queries';
 import { recordsReplaced } from '@/lib/records/recordsSlice';
 import type { StoredRecord } from '@/lib/records/types';
 import { toIsoInstant } from '@/lib/time/localDate';
+import type { RootState } from '@/shell/store';
 
 import { selectOutbox } from './pendingRecords';
 import { sendSyncRequest, type SyncRun } from './syncRun';
@@ -89,10 +90,17 @@ async function pushQueue(run: SyncRun, queue: StoredRecord[], restampedKeys: Set
   return restampedCount;
 }
 
+/** Holds the profile back until the first pull has ended, which combines it with the account's. */
+function listPushableRecords(state: RootState): StoredRecord[] {
+  const { queued } = selectOutbox(state);
+  if (state.sync.checkpoint?.lastSyncedAtMs !== null) return queued;
+  return queued.filter(({ collection }) => collection !== 'profile');
+}
+
 export async function pushRecords(run: SyncRun): Promise<void> {
   const restampedKeys = new Set<string>();
   for (let passIndex = 0; passIndex < MAX_PASS_COUNT; passIndex += 1) {
-    const restampedCount = await pushQueue(run, selectOutbox(run.getState()).queued, restampedKeys);
+    const restampedCount = await pushQueue(run, listPushableRecords(run.getState()), restampedKeys);
     if (restampedCount === 0) return;
   }
 }

@@ -18,6 +18,8 @@ async function exchangeRecords(run: SyncRun, checkpoint: Checkpoint): Promise<vo
     throw error;
   }
   await pullRecords(run, checkpoint);
+  // The first push holds the profile back.
+  if (checkpoint.lastSyncedAtMs === null) await pushRecords(run);
 }
 
 async function exchangeOrReset(run: SyncRun): Promise<void> {
