@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useState, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Animated, { FadeInUp, FadeOutUp, ZoomIn } from 'react-native-reanimated';
@@ -53,17 +53,23 @@ function CelebrationBanner({ code, otherCodes }: { code: BadgeCode; otherCodes: 
   );
 }
 
-/** One banner for everything that a write unlocks. Touches pass through it, and it leaves by itself. */
+/**
+ * One banner for everything that a write unlocks. Touches pass through it, and it closes after DISPLAY_MS.
+ * A badge earned from a notification or the watch is shown when the app returns to the foreground.
+ */
 export function BadgeCelebration() {
-  const { store } = useRuntime();
+  const { store, services } = useRuntime();
+  const { system } = services;
+  const isInForeground = useSyncExternalStore(system.subscribeToForeground, system.isInForeground);
   const [codes, setCodes] = useState<BadgeCode[]>([]);
   const [code, ...otherCodes] = codes;
 
-  useEffect(
-    () =>
-      subscribeToCelebrations(store, (newCodes) => setCodes((shownCodes) => [...shownCodes, ...newCodes])),
-    [store],
-  );
+  useEffect(() => {
+    if (!isInForeground) return;
+    return subscribeToCelebrations(store, (newCodes) =>
+      setCodes((shownCodes) => [...shownCodes, ...newCodes]),
+    );
+  }, [store, isInForeground]);
 
   useEffect(() => {
     if (codes.length === 0) return;

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { HistoryGate } from '@/components/feedback/HistoryGate';
 import { Card, ListCard } from '@/components/ui/Card';
@@ -16,11 +16,14 @@ import { BadgeArtwork } from './BadgeArtwork';
 import { BADGES, type BadgeProgress } from './badgeProgress';
 import { useBadgeProgress } from './useBadgeProgress';
 
+const MIN_TILE_WIDTH = 130;
+
 function UnlockedBadge({ badge: { code, unlockedAtMs } }: { badge: BadgeProgress }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
+  const { fontScale } = useWindowDimensions();
   return (
-    <Card accessible style={styles.tile}>
+    <Card accessible style={[styles.tile, { minWidth: MIN_TILE_WIDTH * Math.min(2, fontScale) }]}>
       <BadgeArtwork code={code} isUnlocked size={80} />
       <View>
         <Text variant="bodyStrong" isCentered>

@@ -5,14 +5,20 @@ import type { BadgeCode } from './badgeProgress';
 type CelebrationListener = (codes: BadgeCode[]) => void;
 
 const listenerByStore = new WeakMap<AppStore, CelebrationListener>();
+const queuedCodesByStore = new WeakMap<AppStore, BadgeCode[]>();
 
-/** Sets the store's one listener and returns the function that removes it. */
-export function subscribeToCelebrations(store: AppStore, listener: CelebrationListener): () => void {
-  listenerByStore.set(store, listener);
-  return () => void listenerByStore.delete(store);
+/** Without a listener, `codes` are queued in memory for the next one. */
+export function emitCelebration(store: AppStore, codes: BadgeCode[]): void {
+  const listener = listenerByStore.get(store);
+  if (listener) listener(codes);
+  else queuedCodesByStore.set(store, [...(queuedCodesByStore.get(store) ?? []), ...codes]);
 }
 
-/** Does nothing in a background launch, where no screen is listening. */
-export function emitCelebration(store: AppStore, codes: BadgeCode[]): void {
-  listenerByStore.get(store)?.(codes);
+/** Sets the store's one listener, passes it the queued codes, and returns the function that removes it. */
+export function subscribeToCelebrations(store: AppStore, listener: CelebrationListener): () => void {
+  const queuedCodes = queuedCodesByStore.get(store);
+  queuedCodesByStore.delete(store);
+  listenerByStore.set(store, listener);
+  if (queuedCodes) listener(queuedCodes);
+  return () => void listenerByStore.delete(store);
 }

@@ -1,10 +1,10 @@
-import { createTimeSlicer } from '@/lib/timeSlicer';
 import { getShardSummary } from '@/features/stats/doneIndex';
 import { observeStore } from '@/lib/observeStore';
 import { commitChanges } from '@/lib/records/commitChanges';
 import { getData } from '@/lib/records/queries';
 import type { RecordChange, Records } from '@/lib/records/types';
 import { getLocalDate, toIsoInstant } from '@/lib/time/localDate';
+import { createTimeSlicer } from '@/lib/timeSlicer';
 import type { Runtime } from '@/shell/runtime';
 import type { AppStore } from '@/shell/store';
 
@@ -23,7 +23,8 @@ async function prefillDoneIndex(store: AppStore): Promise<void> {
 
 function recordUnlocks({ store, services }: Runtime, previous: Records, next: Records): void {
   const missingCodes = BADGE_CODES.filter((code) => !getData(next, 'badge', code));
-  const changedIds = missingCodes.length > 0 ? listLocallyChangedIds(previous, next) : [];
+  const { deviceId } = store.getState().device;
+  const changedIds = missingCodes.length > 0 ? listLocallyChangedIds(previous, next, deviceId) : [];
   if (changedIds.length === 0) return;
 
   const nowMs = services.clock.getNow();

@@ -2,7 +2,7 @@ import { getOccurrence } from '@/features/items/occurrence';
 import { ENTRY_COLLECTIONS } from '@/features/stats/doneIndex';
 import { listChangedIds } from '@/lib/records/listChangedIds';
 import { getData, getStoredRecord } from '@/lib/records/queries';
-import type { Records } from '@/lib/records/types';
+import type { Records, StoredRecord } from '@/lib/records/types';
 import type { LocalDate } from '@/lib/time/localDate';
 
 import { listBadgeProgress, type BadgeCode } from './badgeProgress';
@@ -14,13 +14,17 @@ export interface Unlocks {
   celebratedCodes: BadgeCode[];
 }
 
-/** The ids of the projects and done occurrences that a write on this phone changed. Pulled records are not pending. */
-export function listLocallyChangedIds(previous: Records, next: Records): string[] {
+/**
+ * The ids of the projects and done occurrences that a write on the phone `deviceId` changed.
+ * Pulled records are not pending, and restored ones keep the `deviceId` of the phone that wrote them.
+ */
+export function listLocallyChangedIds(previous: Records, next: Records, deviceId: string): string[] {
+  const isLocal = (record?: StoredRecord) => record?.isPending && record.deviceId === deviceId;
   const isDone = (id: string) =>
     [previous, next].some((records) => getData(records, 'occurrenceStatus', id)?.status === 'done');
   const ids = [...ENTRY_COLLECTIONS, 'project' as const].flatMap((collection) =>
     listChangedIds(previous.tables[collection], next.tables[collection]).filter(
-      (id) => getStoredRecord(next, collection, id)?.isPending && (collection === 'project' || isDone(id)),
+      (id) => isLocal(getStoredRecord(next, collection, id)) && (collection === 'project' || isDone(id)),
     ),
   );
   return [...new Set(ids)];
@@ -32,7 +36,7 @@ function listUnrecordedCodes(records: Records, today: LocalDate): BadgeCode[] {
     .map(({ code }) => code);
 }
 
-/** Only a write to one existing item or project is celebrated. A restore adds records or changes many at once. */
+/** Only a write to one existing item or project is celebrated. A restore of deleted items adds them, or changes many. */
 export function findUnlocks(
   previous: Records,
   next: Records,
