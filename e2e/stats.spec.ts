@@ -119,6 +119,48 @@ test('stats: the first done item unlocks a badge, which is celebrated once', asy
   await expect(page.getByTestId('locked-badges')).toContainText('Full week1 of 7');
 });
 
+test('stats: a badge earned in the background is celebrated on return', async ({ page }) => {
+  await openApp(page);
+  await addItem(page, { title: 'Invoice', isTodo: true });
+  await page.evaluate(() => window.kadran.services.system.setForeground(false));
+  await checkOff(page, 'Invoice');
+  await expect(page.getByTestId('agenda').getByRole('checkbox', { name: 'Invoice' })).toBeChecked();
+  expect(await page.getByTestId('badge-celebration').count()).toBe(0);
+
+  await page.evaluate(() => window.kadran.services.system.setForeground(true));
+
+  await expect(page.getByTestId('badge-celebration')).toContainText('First step');
+});
+
+test('stats: Done on Monday 23:30 in Berlin still counts for Monday in Istanbul', async ({
+  page,
+  browser,
+}) => {
+  await openApp(page, { now: '2027-01-10T23:00' });
+  await addItem(page, { title: 'Invoice', isTodo: true });
+  await checkOff(page, 'Invoice');
+  await advanceClock(page, 24 * 60);
+  await restartApp(page);
+  await pressButton(page, 'Start the day');
+  await addItem(page, { title: 'Stretching', time: '23:00', length: 30 });
+  await openItem(page, 'Stretching');
+  await pressButton(page, 'Start now');
+  await advanceClock(page, 30);
+  await pressButton(page, 'Done');
+  await restartApp(page);
+
+  const storageState = await page.context().storageState({ indexedDB: true });
+  const istanbulPage = await browser.newPage({ storageState, timezoneId: 'Europe/Istanbul' });
+  await istanbulPage.goto('/stats');
+
+  // A Done that moved to Tuesday would leave Monday empty, and a streak of one day.
+  await expect(findText(istanbulPage, '2-day streak')).toBeVisible();
+  expect(
+    await istanbulPage.evaluate(() => new Date(window.kadran.services.clock.getNow()).toString()),
+  ).toContain('Tue Jan 12 2027 01:30');
+  await istanbulPage.close();
+});
+
 test('stats: a history row opens the session summary', async ({ page }) => {
   await openApp(page, { path: '/activity/run', data: 'demo', now: '2027-01-11T14:40' });
 

@@ -16,11 +16,13 @@ async function trackOneItem(page: Page, texts: Translations): Promise<void> {
   await pressButton(page, texts.common.done);
 }
 
-async function openStatsWithOneEntry(page: Page, texts: Translations): Promise<void> {
-  await trackOneItem(page, texts);
-  await page.evaluate(() => window.kadran.database.flush());
-  await page.goto('/stats');
-  await page.getByTestId('comparison-card').waitFor();
+function openWithOneEntry(path: string, testId: string) {
+  return async (page: Page, texts: Translations) => {
+    await trackOneItem(page, texts);
+    await page.evaluate(() => window.kadran.database.flush());
+    await page.goto(path);
+    await page.getByTestId(testId).waitFor();
+  };
 }
 
 function selectUnit(unit: keyof Translations['stats']['units']) {
@@ -30,7 +32,7 @@ function selectUnit(unit: keyof Translations['stats']['units']) {
 
 defineScreen('stats', { path: '/stats', height: 1500 });
 defineScreen('stats-empty', { path: '/stats', data: 'empty', height: 1200 });
-defineScreen('stats-one-entry', { data: 'empty', prepare: openStatsWithOneEntry });
+defineScreen('stats-one-entry', { data: 'empty', prepare: openWithOneEntry('/stats', 'comparison-card') });
 defineScreen('stats-years', { path: '/stats', data: 'years', height: 1300, prepare: selectUnit('month') });
 
 defineScreen('review', { path: '/review/2027-01-11', height: 1000 });
@@ -40,6 +42,10 @@ for (const kind of ACTIVITY_KINDS)
   defineScreen(`activity-${kind}`, { path: `/activity/${kind}`, height: 1400 });
 defineScreen('activity-muscles', { path: '/activity/gym', now: '2027-01-11T20:00', height: 1000 });
 defineScreen('activity-empty', { path: '/activity/run', data: 'empty' });
+defineScreen('activity-one-entry', {
+  data: 'empty',
+  prepare: openWithOneEntry('/activity/general', 'trend-card'),
+});
 defineScreen('activity-years', { path: '/activity/run', data: 'years', prepare: selectUnit('all') });
 defineScreen('activity-exercise', {
   path: '/activity/gym',
@@ -47,6 +53,16 @@ defineScreen('activity-exercise', {
 });
 
 defineScreen('project', { path: '/project/demo-project' });
+defineScreen('project-empty', {
+  path: '/stats',
+  data: 'empty',
+  async prepare(page, texts) {
+    await pressButton(page, new RegExp(`^${texts.projects.new}`));
+    await page.getByRole('textbox', { name: texts.projects.name, exact: true }).fill('Thesis');
+    await pressButton(page, texts.common.save);
+    await pressButton(page, /^Thesis/);
+  },
+});
 defineScreen('project-missing', { path: '/project/deleted' });
 defineScreen('project-edit', { path: '/project/demo-project/edit' });
 defineScreen('project-errors', {

@@ -11,6 +11,7 @@ import { SectionTitle } from './SectionTitle';
 interface CardSectionListProps<Row> {
   /** Cards above the first section. */
   header: ReactElement;
+  /** Titles must be unique. Empty sections are hidden. */
   sections: { title: string; data: readonly Row[] }[];
   getKey: (row: Row) => string;
   renderRow: (row: Row) => ReactElement;
@@ -21,7 +22,9 @@ export function CardSectionList<Row>({ header, sections, getKey, renderRow }: Ca
   const { colors } = useTheme();
   return (
     <SectionList
-      sections={sections.filter(({ data }) => data.length > 0)}
+      sections={sections
+        .filter(({ data }) => data.length > 0)
+        .map((section) => ({ ...section, key: section.title }))}
       keyExtractor={getKey}
       stickySectionHeadersEnabled={false}
       showsVerticalScrollIndicator={false}

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { Card, Divider } from '@/components/ui/Card';
@@ -14,7 +15,7 @@ import type { Occurrence } from '@/features/items/occurrence';
 import { compareNewestFirst, type DoneEntry } from '@/features/stats/doneEntry';
 import { DoneEntryRow } from '@/features/stats/DoneEntryRow';
 import { LabeledProgress } from '@/features/stats/LabeledProgress';
-import { formatPercent } from '@/features/stats/labels';
+import { describeRange, formatPercent } from '@/features/stats/labels';
 import { useToday } from '@/hooks/useNow';
 import { useAppSelector, useRecords } from '@/hooks/useStore';
 import { getData } from '@/lib/records/queries';
@@ -26,9 +27,25 @@ import {
   getProjectProgress,
   isInTimeFrame,
   listProjectEntries,
+  type Project,
   type ProjectProgress,
 } from './projectProgress';
 import { ProjectStateText } from './ProjectStateText';
+
+function ProjectHeading({ project: { name, startDate, endDate } }: { project: Project }) {
+  const formatter = useFormatter();
+  const today = useToday();
+  return (
+    <View>
+      <Text role="heading" variant="title">
+        {name}
+      </Text>
+      <Text color="textSecondary">
+        {describeRange({ fromDate: startDate, toDate: endDate }, today, formatter)}
+      </Text>
+    </View>
+  );
+}
 
 function ProgressCard({ progress }: { progress: ProjectProgress }) {
   const { t } = useTranslation();
@@ -94,6 +111,7 @@ export function ProjectOverview({ project }: { project: LiveRecord<'project'> })
     <CardSectionList<DoneEntry | { occurrence: Occurrence }>
       header={
         <>
+          <ProjectHeading project={data} />
           <ProgressCard progress={getProjectProgress(records, project, today)} />
           {openRows.length + doneRows.length === 0 && (
             <EmptyState icon="flag" title={t('projects.emptyTitle')} description={t('projects.empty')} />

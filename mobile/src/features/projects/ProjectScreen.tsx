@@ -9,8 +9,6 @@ import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/StackHeader';
-import { useFormatter } from '@/contexts/FormatterContext';
-import { describeRange } from '@/features/stats/labels';
 import { useToday } from '@/hooks/useNow';
 import { useAppDispatch } from '@/hooks/useStore';
 import { goBack } from '@/lib/navigation';
@@ -21,12 +19,11 @@ import { ProjectRoute } from './ProjectRoute';
 
 function ProjectDetail({ project }: { project: LiveRecord<'project'> }) {
   const { t } = useTranslation();
-  const formatter = useFormatter();
   const dispatch = useAppDispatch();
   const today = useToday();
   const [isConfirming, setIsConfirming] = useState(false);
   const { id } = project;
-  const { name, startDate, endDate } = project.data;
+  const { name, startDate } = project.data;
 
   // Items keep their `projectId`, which reads as no project, so Undo restores every assignment.
   function deleteProject() {
@@ -48,8 +45,7 @@ function ProjectDetail({ project }: { project: LiveRecord<'project'> }) {
       isScrollable={false}
       header={
         <StackHeader
-          title={name}
-          subtitle={describeRange({ fromDate: startDate, toDate: endDate }, today, formatter)}
+          title={t('projects.detailTitle')}
           trailing={
             <>
               <IconButton

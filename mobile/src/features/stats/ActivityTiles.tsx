@@ -17,8 +17,10 @@ import type { DateRange } from './periods';
 import { sumTotals } from './totals';
 
 const TILE_KINDS: ActivityKind[] = ['run', 'gym', 'reading', 'work', 'cycle', 'focus', 'general'];
+/** The seventh tile has a row to itself. */
+const FULL_WIDTH_KIND = TILE_KINDS.at(-1);
 const MIN_TILE_WIDTH = 130;
-/** Below this window width, the icon goes above the text. */
+/** Below this window width at the default text size, a half-width tile has its icon above its text. */
 const MIN_WIDTH_FOR_ROW = 375;
 
 export function ActivityTiles({ range }: { range: DateRange }) {
@@ -27,6 +29,7 @@ export function ActivityTiles({ range }: { range: DateRange }) {
   const { width, fontScale } = useWindowDimensions();
   const records = useRecords();
   const nowMs = useNow();
+  const isWide = width / fontScale >= MIN_WIDTH_FOR_ROW;
   return (
     <View style={styles.grid}>
       {TILE_KINDS.map((kind) => (
@@ -36,7 +39,7 @@ export function ActivityTiles({ range }: { range: DateRange }) {
           onPress={() => router.push(`/activity/${kind}`)}
           style={[styles.tile, { minWidth: MIN_TILE_WIDTH * Math.min(2, fontScale) }]}
         >
-          <Card style={[styles.card, width >= MIN_WIDTH_FOR_ROW && styles.row]}>
+          <Card style={[styles.card, (isWide || kind === FULL_WIDTH_KIND) && styles.row]}>
             <KindTile kind={kind} />
             <View style={styles.texts}>
               <Text variant="bodyStrong">

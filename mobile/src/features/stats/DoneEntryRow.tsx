@@ -6,6 +6,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { useFormatter } from '@/contexts/FormatterContext';
 import type { Occurrence } from '@/features/items/occurrence';
 import { useToday } from '@/hooks/useNow';
+import { addDays } from '@/lib/time/localDate';
 
 import type { DoneEntry } from './doneEntry';
 import { describeTotals, formatTotalTime } from './labels';
@@ -15,13 +16,22 @@ export function openSummary({ key, kind }: Occurrence): void {
   router.push(kind === 'general' || kind === 'work' ? `/item/${key}` : `/session/${key}`);
 }
 
-export function DoneEntryRow({ entry, note }: { entry: DoneEntry; note?: string }) {
+interface DoneEntryRowProps {
+  entry: DoneEntry;
+  note?: string;
+  /** For a list whose headings name the year. */
+  isYearHidden?: boolean;
+}
+
+export function DoneEntryRow({ entry, note, isYearHidden }: DoneEntryRowProps) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const today = useToday();
   const { occurrence, date, trackedMs, distanceM, pageCount, roundCount } = entry;
   const details = [
-    formatter.formatRelativeDate(date, today),
+    isYearHidden && date < addDays(today, -1)
+      ? formatter.formatDate(date)
+      : formatter.formatRelativeDate(date, today),
     occurrence.isEstimated ? t('items.estimated') : formatTotalTime(trackedMs, formatter),
     note,
   ];

@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACING } from '@/constants/theme';
 
-export function LegendRow({ items }: { items: { color: string; label: string; value?: string }[] }) {
+export function LegendRow({ items }: { items: { color?: string; label: string; value?: string }[] }) {
   return (
     <View style={styles.row}>
       {items.map(({ color, label, value }) => (
         <View key={label} accessible style={styles.item}>
-          <View style={[styles.marker, { backgroundColor: color }]} />
+          {color !== undefined && <View style={[styles.marker, { backgroundColor: color }]} />}
           <Text variant="caption" color="textSecondary" style={styles.label}>
             {label}
             {value !== undefined && <Text variant="label"> {value}</Text>}

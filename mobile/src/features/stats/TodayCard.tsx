@@ -7,6 +7,7 @@ import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
+import { useFormatter } from '@/contexts/FormatterContext';
 import { countProgress } from '@/features/items/dayPlan';
 import { useDayPlan } from '@/features/items/hooks';
 import { useToday } from '@/hooks/useNow';
@@ -18,17 +19,22 @@ import { getCurrentStreak } from './streaks';
 
 export function TodayCard() {
   const { t } = useTranslation();
+  const { formatNumber } = useFormatter();
   const today = useToday();
   const { doneCount, totalCount } = countProgress(useDayPlan(today));
   const streakDayCount = useAppSelector((state) => getCurrentStreak(getDoneIndex(state.records), today));
   return (
     <Card style={styles.card}>
       <RingSummary share={doneCount / Math.max(1, totalCount)}>
-        <Text variant="headline">{t('stats.doneToday', { doneCount, totalCount })}</Text>
+        <Text variant="headline">
+          {totalCount > 0 ? t('stats.doneToday', { doneCount, totalCount }) : t('stats.nothingToday')}
+        </Text>
         <View style={styles.streak}>
           <Icon name="flame" size={15} color={streakDayCount > 0 ? 'run' : 'textSecondary'} />
           <Text variant="caption" color="textSecondary" style={styles.streakText}>
-            {streakDayCount > 0 ? t('stats.streak', { count: streakDayCount }) : t('stats.noStreak')}
+            {streakDayCount > 0
+              ? t('stats.streak', { count: streakDayCount, value: formatNumber(streakDayCount) })
+              : t('stats.noStreak')}
           </Text>
         </View>
       </RingSummary>

@@ -49,11 +49,7 @@ export function formatTotalTime(durationMs: number, formatter: Formatter): strin
   return i18n.t('stats.values.hours', { value: formatter.formatNumber(durationMs / HOUR_MS) });
 }
 
-export function formatMeasure(
-  measure: Measure | 'sessions' | 'sets',
-  value: number,
-  formatter: Formatter,
-): string {
+export function formatMeasure(measure: Measure | 'sessions', value: number, formatter: Formatter): string {
   if (measure === 'hours') return formatTotalTime(value * HOUR_MS, formatter);
   return i18n.t(`stats.values.${measure}`, { count: value, value: formatter.formatNumber(value, 1) });
 }
@@ -64,8 +60,10 @@ export function describeTotals(kind: ActivityKind, totals: Totals, formatter: Fo
   return formatMeasure(measure, getMeasureValue(measure, totals), formatter);
 }
 
+/** A `share` below 1 is never rounded up to 100%. */
 export function formatPercent(share: number, formatter: Formatter): string {
-  return i18n.t('stats.percent', { value: formatter.formatNumber(share * 100) });
+  const percent = share < 1 ? Math.min(99, share * 100) : share * 100;
+  return i18n.t('stats.percent', { value: formatter.formatNumber(percent) });
 }
 
 /** "11 Jan", with the year if that is not the current one. */

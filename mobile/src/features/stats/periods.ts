@@ -23,6 +23,10 @@ export interface Period extends DateRange {
 
 const MIN_CHART_YEAR_COUNT = 3;
 
+export function isInRange(date: LocalDate, { fromDate, toDate }: DateRange): boolean {
+  return fromDate <= date && date <= toDate;
+}
+
 function getYear(date: LocalDate): number {
   return Number(date.slice(0, 4));
 }

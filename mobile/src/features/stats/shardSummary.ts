@@ -1,3 +1,4 @@
+import { groupBy } from '@/lib/groupBy';
 import type { ActivityKind } from '@/lib/records/types';
 import { toEpochDay, type LocalDate } from '@/lib/time/localDate';
 import type { TimeSpan } from '@/lib/time/timeSpan';
@@ -14,21 +15,6 @@ export interface ShardSummary extends TimeSpan {
   entriesByKind: Map<ActivityKind, DoneEntry[]>;
   entriesByProjectId: Map<string, DoneEntry[]>;
   totalsByKind: Map<ActivityKind, Totals>;
-}
-
-export function groupBy<Value, Key>(
-  values: readonly Value[],
-  getKey: (value: Value) => Key | null,
-): Map<Key, Value[]> {
-  const groups = new Map<Key, Value[]>();
-  for (const value of values) {
-    const key = getKey(value);
-    if (key === null) continue;
-    const group = groups.get(key);
-    if (group) group.push(value);
-    else groups.set(key, [value]);
-  }
-  return groups;
 }
 
 /** Returns null if `entries` is empty. */

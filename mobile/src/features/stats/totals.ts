@@ -5,7 +5,7 @@ import { getDaySpan, getOverlapMs, type TimeSpan } from '@/lib/time/timeSpan';
 
 import { addTotals, createTotals, type DoneEntry, type Totals } from './doneEntry';
 import { getDoneIndex, type DoneIndex } from './doneIndex';
-import { listBuckets, type DateRange, type Period } from './periods';
+import { isInRange, listBuckets, type DateRange, type Period } from './periods';
 import type { ShardSummary } from './shardSummary';
 
 export type BucketTotals = DateRange & Totals;
@@ -27,10 +27,6 @@ function listOverlappingSummaries(index: DoneIndex, bounds: Bounds): ShardSummar
       (firstDate <= bounds.toDate && lastDate >= bounds.fromDate) ||
       (startMs < bounds.endMs && endMs > bounds.startMs),
   );
-}
-
-export function isInRange(date: LocalDate, { fromDate, toDate }: DateRange): boolean {
-  return fromDate <= date && date <= toDate;
 }
 
 /** The entries that were completed in `range` or whose actual span overlaps it. */

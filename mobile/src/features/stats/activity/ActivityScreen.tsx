@@ -10,6 +10,7 @@ import { Screen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { ACTIVITY_KINDS, ICON_BY_KIND } from '@/constants/activityKinds';
+import { useFormatter } from '@/contexts/FormatterContext';
 import { listActiveTimers } from '@/features/timers/timerState';
 import { useNow } from '@/hooks/useNow';
 import { useRecords } from '@/hooks/useStore';
@@ -19,7 +20,7 @@ import { DoneEntryRow } from '../DoneEntryRow';
 import { getDoneIndex } from '../doneIndex';
 import { PERIOD_UNITS } from '../periods';
 import { listBucketTotals } from '../totals';
-import { listKindHistory } from './activityRecords';
+import { groupByMonth, listKindHistory } from './activityRecords';
 import { GymSection } from './GymSection';
 import { ReadingSection } from './ReadingSection';
 import { TrackSection } from './TrackSection';
@@ -38,6 +39,7 @@ const SECTION_BY_KIND: Partial<Record<ActivityKind, ComponentType<KindSectionPro
 
 function ActivityContent({ kind }: { kind: ActivityKind }) {
   const { t } = useTranslation();
+  const { formatDate } = useFormatter();
   const records = useRecords();
   const nowMs = useNow();
   const selection = usePeriod(kind);
@@ -71,9 +73,12 @@ function ActivityContent({ kind }: { kind: ActivityKind }) {
           {KindSection && <KindSection history={history} period={period} buckets={buckets} />}
         </>
       }
-      sections={[{ title: t('stats.activity.history'), data: history }]}
+      sections={[...groupByMonth(history)].map(([monthStart, data]) => ({
+        title: formatDate(monthStart, 'monthYear'),
+        data,
+      }))}
       getKey={({ occurrence }) => occurrence.key}
-      renderRow={(entry) => <DoneEntryRow entry={entry} />}
+      renderRow={(entry) => <DoneEntryRow entry={entry} isYearHidden />}
     />
   );
 }

@@ -15,6 +15,8 @@ import { useChartProps } from '../useChartProps';
 import { getExerciseMeasure, getSetValue, type ExerciseProgress } from './exerciseProgress';
 
 const MAX_WORKOUT_COUNT = 24;
+/** Keeps the line off the chart's edges, and gives equal values a scale. */
+const DOMAIN_PADDING_RATIO = 0.05;
 
 interface ExerciseSheetProps {
   name: string;
@@ -42,6 +44,13 @@ export function ExerciseSheet({ name, progress, onClose }: ExerciseSheetProps) {
     value: getSetValue(measure, set),
   }));
   const chartProps = useChartProps(title, points);
+  const values = points.map(({ value }) => value);
+  const padding = Math.max(1, Math.max(...values) * DOMAIN_PADDING_RATIO);
+  const yDomain = {
+    min: Math.max(0, Math.min(...values) - padding),
+    max: Math.max(...values) + padding,
+    nice: true,
+  };
 
   return (
     <BottomSheet title={name} onClose={onClose}>
@@ -53,7 +62,7 @@ export function ExerciseSheet({ name, progress, onClose }: ExerciseSheetProps) {
             data={points.map(({ value }, index) => ({ index: String(index), value }))}
             xKey="index"
             series={[{ yKey: 'value', color: colors.gym }]}
-            yDomain={{ nice: true }}
+            yDomain={yDomain}
             showHorizontalGridLines
             formatYLabel={formatValue}
           />

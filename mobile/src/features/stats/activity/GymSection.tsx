@@ -15,8 +15,8 @@ import { useRecords } from '@/hooks/useStore';
 
 import type { DoneEntry } from '../doneEntry';
 import { formatMeasure } from '../labels';
-import { getPeriod } from '../periods';
-import { isInRange } from '../totals';
+import { LegendRow } from '../LegendRow';
+import { getPeriod, isInRange } from '../periods';
 import { CollapsibleList } from './CollapsibleList';
 import { listExerciseProgress } from './exerciseProgress';
 import { ExerciseSheet } from './ExerciseSheet';
@@ -31,16 +31,18 @@ function WeekMuscles({ history }: { history: DoneEntry[] }) {
     .filter(({ date }) => isInRange(date, week))
     .flatMap(({ occurrence }) => listCompletedSets(records, occurrence.key));
   const setCountByMuscle = countSetsByMuscle(records, sets);
-  const descriptions = [...setCountByMuscle].map(
-    ([muscle, setCount]) => `${t(`gym.muscles.${muscle}`)}: ${formatMeasure('sets', setCount, formatter)}`,
-  );
+  const legendItems = [...setCountByMuscle].map(([muscle, setCount]) => ({
+    label: t(`gym.muscles.${muscle}`),
+    value: formatter.formatNumber(setCount, 1),
+  }));
   return (
     <>
       <SectionTitle title={t('stats.activity.muscles')} />
       <Card>
         <MuscleMap setCountByMuscle={setCountByMuscle} height={200} />
+        {legendItems.length > 0 && <LegendRow items={legendItems} />}
         <Text variant="caption" color="textSecondary" isCentered>
-          {descriptions.join(' · ') || t('stats.activity.noMuscles')}
+          {t(legendItems.length > 0 ? 'stats.activity.musclesHint' : 'stats.activity.noMuscles')}
         </Text>
       </Card>
     </>

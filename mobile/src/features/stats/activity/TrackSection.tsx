@@ -7,6 +7,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { useFormatter } from '@/contexts/FormatterContext';
 import { formatPace } from '@/features/tracking/formatPace';
+import { formatSpeed } from '@/features/tracking/trackLabels';
 import { useToday } from '@/hooks/useNow';
 
 import type { DoneEntry } from '../doneEntry';
@@ -22,6 +23,13 @@ export function TrackSection({ history }: KindSectionProps) {
   const fastestEntry = findFastestEntry(history);
   const longestEntry = findLongestEntry(history);
   if (!longestEntry) return null;
+
+  function describePace(entry: DoneEntry): string {
+    const secPerKm = getEntryPace(entry);
+    const paceText = t('stats.values.pace', { value: formatPace(secPerKm) });
+    if (entry.occurrence.kind !== 'cycle') return paceText;
+    return `${paceText} · ${t('tracking.speedValue', { speed: formatSpeed(secPerKm, formatter) })}`;
+  }
 
   function renderRecord({ occurrence, date }: DoneEntry, icon: IconName, name: string, value: string) {
     return (
@@ -39,12 +47,7 @@ export function TrackSection({ history }: KindSectionProps) {
       <SectionTitle title={t('stats.activity.records')} />
       <ListCard testID="personal-bests">
         {fastestEntry &&
-          renderRecord(
-            fastestEntry,
-            'speedometer',
-            t('stats.activity.bestPace'),
-            t('stats.values.pace', { value: formatPace(getEntryPace(fastestEntry)) }),
-          )}
+          renderRecord(fastestEntry, 'speedometer', t('stats.activity.bestPace'), describePace(fastestEntry))}
         {renderRecord(
           longestEntry,
           'trophy',

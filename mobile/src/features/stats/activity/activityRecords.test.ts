@@ -8,6 +8,7 @@ import {
   findFastestEntry,
   findLongestEntry,
   getEntryPace,
+  groupByMonth,
   listBookTotals,
   listKindHistory,
 } from './activityRecords';
@@ -48,6 +49,15 @@ test('the history is newest first', async () => {
   const { history } = await createHistory('run', []);
 
   expect(history.map(({ occurrence }) => occurrence.key)).toEqual(['c', 'b', 'a']);
+});
+
+test('the history is grouped by month, newest first', async () => {
+  const { history } = await createHistory('run', []);
+
+  expect([...groupByMonth(history)].map(([monthStart, entries]) => [monthStart, entries.length])).toEqual([
+    ['2027-01-01', 2],
+    ['2026-12-01', 1],
+  ]);
 });
 
 test('6 km in 30 minutes is the best pace and the longest distance', async () => {

@@ -1,14 +1,14 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import { calculatePace } from '@/features/tracking/formatPace';
+import { groupBy } from '@/lib/groupBy';
 import { getData } from '@/lib/records/queries';
 import type { ActivityKind, Records } from '@/lib/records/types';
 import { foldText } from '@/lib/text/foldText';
-import { SECOND_MS } from '@/lib/time/localDate';
+import { getMonthStart, SECOND_MS } from '@/lib/time/localDate';
 
 import { compareNewestFirst, type DoneEntry } from '../doneEntry';
 import type { DoneIndex } from '../doneIndex';
-import { groupBy } from '../shardSummary';
 
 /** A shorter track is too noisy for a record pace. */
 const MIN_PACE_DISTANCE_M = 1000;
@@ -23,6 +23,11 @@ export interface BookTotal {
 /** Newest first. */
 export const listKindHistory = weakMapMemoize((index: DoneIndex, kind: ActivityKind): DoneEntry[] =>
   index.flatMap(({ entriesByKind }) => entriesByKind.get(kind) ?? []).sort(compareNewestFirst),
+);
+
+/** `history` by the first date of each month, in the same order. */
+export const groupByMonth = weakMapMemoize((history: DoneEntry[]) =>
+  groupBy(history, ({ date }) => getMonthStart(date)),
 );
 
 /** Seconds per kilometre, or null without a distance or a tracked time. */

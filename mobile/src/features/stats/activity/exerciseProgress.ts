@@ -1,12 +1,17 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
-import { estimateOneRepMaxKg, findBestSet, type WorkoutSet } from '@/features/gym/workoutMetrics';
+import {
+  estimateOneRepMaxKg,
+  findBestSet,
+  pickCompletedSets,
+  type WorkoutSet,
+} from '@/features/gym/workoutMetrics';
+import { groupBy } from '@/lib/groupBy';
 import { listSessionRecords } from '@/lib/records/queries';
 import type { LiveRecord, Records } from '@/lib/records/types';
 import type { LocalDate } from '@/lib/time/localDate';
 
 import type { DoneEntry } from '../doneEntry';
-import { groupBy } from '../shardSummary';
 
 export type ExerciseMeasure = 'oneRepMax' | 'duration' | 'reps';
 
@@ -17,12 +22,11 @@ export interface ExerciseProgress {
   workouts: { date: LocalDate; set: WorkoutSet }[];
 }
 
-const listBestSets = weakMapMemoize((setRecords: readonly LiveRecord<'workoutSet'>[]): WorkoutSet[] => {
-  const completedSets = setRecords.map(({ data }) => data).filter(({ completedAt }) => completedAt !== null);
-  return [...groupBy(completedSets, ({ exerciseId }) => exerciseId).values()].flatMap(
+const listBestSets = weakMapMemoize((setRecords: readonly LiveRecord<'workoutSet'>[]): WorkoutSet[] =>
+  [...groupBy(pickCompletedSets(setRecords), ({ exerciseId }) => exerciseId).values()].flatMap(
     (sets) => findBestSet(sets) ?? [],
-  );
-});
+  ),
+);
 
 /** `history` is newest first, so the most recently trained exercises come first. */
 export function listExerciseProgress(records: Records, history: DoneEntry[]): ExerciseProgress[] {

@@ -3,8 +3,7 @@ import { i18n } from '@/lib/i18n/i18n';
 import type { LocalDate } from '@/lib/time/localDate';
 
 import { describeRange } from '../labels';
-import type { Period, PeriodUnit } from '../periods';
-import { isInRange } from '../totals';
+import { isInRange, type Period, type PeriodUnit } from '../periods';
 
 export function describePeriod(period: Period, today: LocalDate, formatter: Formatter): string {
   switch (period.unit) {
