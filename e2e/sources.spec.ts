@@ -136,6 +136,18 @@ test('a link in the description of an event opens', async ({ page }) => {
   expect(openedUrls).toEqual(['https://meet.example/design']);
 });
 
+test('the screen of a club lists its next matches, and each opens', async ({ page }) => {
+  await openApp(page, { path: '/sources', now: getRealLocalTime() });
+  await pressButton(page, /^Follow a club/);
+  await followClub(page, 'galatasaray');
+  await pressButton(page, 'Back');
+  await pressButton(page, /^Galatasaray/);
+
+  await page.getByTestId('source-upcoming').getByTestId('imported-row').first().click();
+
+  await expect(page.getByTestId('scoreboard')).toContainText('Galatasaray');
+});
+
 test('a hidden source leaves the wheel, and a removed one leaves the list', async ({ page }) => {
   await addSampleCalendar(page);
   await page.getByRole('switch', { name: 'Team calendar' }).click();

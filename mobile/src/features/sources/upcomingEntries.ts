@@ -1,14 +1,15 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { selectLanguage } from '@/features/settings/profile';
+import type { Language } from '@/lib/i18n/i18n';
 import { getLocalDate, type LocalDate } from '@/lib/time/localDate';
 import type { RootState } from '@/shell/store';
 
-import { createEntry, removeDuplicates } from './importedEntries';
+import { createEntry, removeDuplicates, type ImportedEntry } from './importedEntries';
 import { selectSources } from './sourceRecords';
-import type { SourceEvent } from './types';
+import type { Source, SourceEvent } from './types';
 
-export function getStartDate({ allDay, start }: SourceEvent): LocalDate {
+function getStartDate({ allDay, start }: SourceEvent): LocalDate {
   return allDay ? start : getLocalDate(Date.parse(start));
 }
 
@@ -20,7 +21,23 @@ function isUpcoming(event: SourceEvent, today: LocalDate): boolean {
   return match.state === 'scheduled' && getStartDate(event) >= today;
 }
 
-/** The current or next event of each visible club and holiday source. `date` is the event's first date. */
+/**
+ * The first `maxCount` current or future events of a visible club or holiday source, which the server sorts
+ * by date. An entry's `date` is its event's first date.
+ */
+export function listUpcomingEntries(
+  source: Source,
+  events: readonly SourceEvent[] | undefined,
+  { today, language, maxCount }: { today: LocalDate; language: Language; maxCount: number },
+): ImportedEntry[] {
+  if (!events || !source.isVisible || (source.type !== 'club' && source.type !== 'holiday')) return [];
+  return events
+    .filter((event) => isUpcoming(event, today))
+    .slice(0, maxCount)
+    .map((event) => createEntry(source, { event, range: null }, getStartDate(event), language));
+}
+
+/** The first upcoming entry of each source. */
 export const selectUpcomingEntries = createSelector(
   [
     selectSources,
@@ -30,12 +47,8 @@ export const selectUpcomingEntries = createSelector(
   ],
   (sources, eventsById, language, today) =>
     removeDuplicates(
-      sources
-        .filter(({ type, isVisible }) => isVisible && (type === 'club' || type === 'holiday'))
-        .flatMap((source) => {
-          // The server sorts its replies by date.
-          const event = eventsById[source.id]?.find((candidate) => isUpcoming(candidate, today));
-          return event ? createEntry(source, { event, range: null }, getStartDate(event), language) : [];
-        }),
+      sources.flatMap((source) =>
+        listUpcomingEntries(source, eventsById[source.id], { today, language, maxCount: 1 }),
+      ),
     ),
 );

@@ -8,8 +8,14 @@ import { addSource, removeSource } from '../sourceActions';
 import { buildClubSource, getColorToken, selectSource } from '../sourceRecords';
 import type { Club } from '../types';
 
+interface ClubRowProps {
+  club: Club;
+  title: string;
+  description?: string;
+}
+
 /** A tap follows the club, or stops following it. */
-export function ClubRow({ club, description }: { club: Club; description?: string }) {
+export function ClubRow({ club, title, description }: ClubRowProps) {
   const dispatch = useAppDispatch();
   const newSource = buildClubSource(club);
   const followedSource = useAppSelector((state) => selectSource(state, newSource.id));
@@ -27,7 +33,7 @@ export function ClubRow({ club, description }: { club: Club; description?: strin
             color={isFollowed ? getColorToken(followedSource.color) : 'textSecondary'}
           />
         }
-        title={club.name}
+        title={title}
         description={description}
         trailing={
           <Icon name={isFollowed ? 'checkmark-circle' : 'add-circle-outline'} size={28} color="primary" />

@@ -23,8 +23,14 @@ function LeagueClubs({ league }: { league: League }) {
     >
       {!league.hasFeed && <Banner icon="information-circle" message={t('sources.clubs.noFeedHint')} />}
       <ListCard>
+        {/* The server sorts the clubs by their short names. */}
         {league.clubs.map((club) => (
-          <ClubRow key={club.id} club={club} />
+          <ClubRow
+            key={club.id}
+            club={club}
+            title={club.shortName}
+            description={club.name === club.shortName ? undefined : club.name}
+          />
         ))}
       </ListCard>
       <Attribution league={league} />

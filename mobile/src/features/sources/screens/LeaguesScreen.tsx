@@ -49,7 +49,12 @@ function SearchResults({ leagues, query }: { leagues: League[]; query: string })
   return (
     <ListCard>
       {results.map(({ club, league }) => (
-        <ClubRow key={club.id} club={club} description={joinLabels(league.name, describeCoverage(league))} />
+        <ClubRow
+          key={club.id}
+          club={club}
+          title={club.name}
+          description={joinLabels(league.name, describeCoverage(league))}
+        />
       ))}
     </ListCard>
   );

@@ -20,6 +20,15 @@ export function PhoneCalendarsSection() {
   return (
     <>
       <SectionTitle title={t('sources.phone.title')} />
+      {/* Above the switch, which is often the last visible row. */}
+      {access === 'denied' && (
+        <Banner
+          icon="lock-closed"
+          tone="error"
+          message={t('sources.phone.denied')}
+          action={{ label: t('common.openSettings'), onPress: system.openAppSettings }}
+        />
+      )}
       <ListCard>
         <SwitchRow
           leading={<IconTile icon="phone-portrait" color="primary" />}
@@ -33,14 +42,6 @@ export function PhoneCalendarsSection() {
           <ListRow title={t('sources.phone.empty')} titleColor="textSecondary" />
         )}
       </ListCard>
-      {access === 'denied' && (
-        <Banner
-          icon="lock-closed"
-          tone="error"
-          message={t('sources.phone.denied')}
-          action={{ label: t('common.openSettings'), onPress: system.openAppSettings }}
-        />
-      )}
     </>
   );
 }

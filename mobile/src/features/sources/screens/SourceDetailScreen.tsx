@@ -24,6 +24,7 @@ import type { Source } from '../types';
 import { ColorField } from './ColorField';
 import { Attribution, MissingScreen, SourceErrorBanner, SourceHero } from './DetailParts';
 import { RenameSheet } from './RenameSheet';
+import { UpcomingSection } from './UpcomingSection';
 
 function RefreshRow({ source }: { source: Source }) {
   const { t } = useTranslation();
@@ -94,6 +95,7 @@ function SourceDetail({ source, onRemove }: { source: Source; onRemove: () => vo
           />
         )}
       </ListCard>
+      <UpcomingSection source={source} />
       <Attribution league={league} />
       {openSheet === 'rename' && <RenameSheet source={source} onClose={closeSheet} />}
       {openSheet === 'remove' && (
