@@ -87,7 +87,7 @@ export class Recordings {
     const previousSplitCount = recorder.getSummary().splits.length;
     recorder.addFixes(fixes, getTrackedIntervals(this.getRecords(), occurrence));
     const summary = recorder.getSummary();
-    if (summary.splits.length > previousSplitCount) services.haptics.playSuccess();
+    if (summary.splits.length > previousSplitCount) services.haptics.playAlert();
     // A hidden screen would render each fix too, which only costs battery.
     if (services.system.isInForeground())
       store.dispatch(liveTrackChanged({ key, track: recorder.getLiveTrack() }));

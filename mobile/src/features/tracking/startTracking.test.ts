@@ -135,7 +135,7 @@ describe('recording', () => {
     const runtime = await startRun();
     await runtime.services.location.replayTrace(750);
 
-    expect(runtime.services.haptics.playedEffects).toEqual(['success', 'success']);
+    expect(runtime.services.haptics.playedEffects).toEqual(['alert', 'alert']);
   });
 
   test('a background launch continues the route and saves it before the task ends', async () => {
