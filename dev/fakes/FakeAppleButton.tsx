@@ -14,7 +14,7 @@ export function FakeAppleButton({ scheme, height, cornerRadius, onPress }: Apple
   return (
     <Touchable
       onPress={onPress}
-      style={[styles.button, { height, borderRadius: cornerRadius, backgroundColor }]}
+      style={[styles.button, { minHeight: height, borderRadius: cornerRadius, backgroundColor }]}
     >
       <Ionicons name="logo-apple" size={20} color={color} aria-hidden />
       <Text style={[styles.label, { color }]}>{LABEL_BY_LANGUAGE[language]}</Text>

@@ -3,7 +3,10 @@ import Constants from 'expo-constants';
 import { createDeviceNetwork } from './network';
 
 jest.mock('expo-constants', () => ({ __esModule: true, default: { expoConfig: {} } }));
-jest.mock('expo-network', () => ({}));
+jest.mock('expo-network', () => ({
+  addNetworkStateListener: () => ({ remove() {} }),
+  getNetworkStateAsync: async () => ({ isConnected: false }),
+}));
 jest.mock('expo/virtual/env', () => ({ env: {} }));
 
 const setHostUri = (hostUri: string | undefined) => Object.assign(Constants.expoConfig!, { hostUri });
@@ -22,4 +25,19 @@ test('a release without EXPO_PUBLIC_API_URL sends no API request', async () => {
   await expect(network.fetch(`${network.apiBaseUrl}/sources/clubs`)).rejects.toThrow('EXPO_PUBLIC_API_URL');
   expect(() => network.openWebSocket(`${network.apiBaseUrl}/sync/changes`)).toThrow('EXPO_PUBLIC_API_URL');
   expect(sendRequest).not.toHaveBeenCalled();
+});
+
+test('a new subscriber learns that the phone is offline', async () => {
+  const isConnected = await new Promise((resolve) => createDeviceNetwork().subscribe(resolve));
+
+  expect(isConnected).toBe(false);
+});
+
+test('a subscriber that unsubscribes at once is not called', async () => {
+  const listener = jest.fn();
+
+  createDeviceNetwork().subscribe(listener)();
+  await new Promise((resolve) => setTimeout(resolve));
+
+  expect(listener).not.toHaveBeenCalled();
 });

@@ -1,12 +1,12 @@
 import Constants from 'expo-constants';
-import { addNetworkStateListener } from 'expo-network';
+import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
 
 export interface Network {
   /** Empty in a release without a server. Requests to the API then fail without being sent. */
   apiBaseUrl: string;
   fetch: (input: Request | string, init?: RequestInit) => Promise<Response>;
   openWebSocket: (url: string) => WebSocket;
-  /** Calls `listener` when the phone gains or loses its connection. */
+  /** Calls `listener` when the phone gains or loses its connection, and once if it is offline already. */
   subscribe: (listener: (isConnected: boolean) => void) => () => void;
 }
 
@@ -34,8 +34,19 @@ export function createDeviceNetwork(): Network {
       return new WebSocket(url);
     },
     subscribe(listener) {
-      const subscription = addNetworkStateListener(({ isConnected }) => listener(isConnected === true));
-      return () => subscription.remove();
+      // The system reports only changes, so a launch in airplane mode would go unnoticed.
+      let needsInitialState = true;
+      void getNetworkStateAsync().then(({ isConnected }) => {
+        if (needsInitialState && isConnected === false) listener(false);
+      });
+      const subscription = addNetworkStateListener(({ isConnected }) => {
+        needsInitialState = false;
+        listener(isConnected === true);
+      });
+      return () => {
+        needsInitialState = false;
+        subscription.remove();
+      };
     },
   };
 }

@@ -3,7 +3,7 @@ import type { z } from 'zod';
 
 import { listWinningRecords } from '@/lib/records/mergeRecords';
 import { historyLoaded, namespaceOpened, shardsLoaded } from '@/lib/records/recordsSlice';
-import { getDataSchema } from '@/lib/records/schemas';
+import { trackChunkSchema } from '@/lib/records/trackChunkSchema';
 import type { Records, StoredRecord, TrackPoint } from '@/lib/records/types';
 import { getLocalDate } from '@/lib/time/localDate';
 import type { Services } from '@/services/Services';
@@ -100,7 +100,7 @@ export class Database {
   /** A track chunk in the store has no points; this reads them. */
   async readTrackPoints(chunkId: string): Promise<TrackPoint[]> {
     const key = getChunkKey(this.namespace.name, chunkId);
-    return (await this.readKey(key, getDataSchema('trackChunk')))?.points ?? [];
+    return (await this.readKey(key, trackChunkSchema))?.points ?? [];
   }
 
   /** Returns `record` complete, for a backup or a push: a track chunk gets its points back. */
