@@ -121,6 +121,19 @@ describe('editing', () => {
     expect(['12', '13', '14'].map((day) => describeDay(app, `2027-01-${day}`).length)).toEqual([1, 1, 0]);
   });
 
+  test('making a reopened one-off item repeat keeps its earlier time', () => {
+    app.commit([buildItemChange('Call')]);
+    app.dispatch(startTimer('Call'));
+    app.services.clock.advanceBy(20 * MINUTE_MS);
+    app.dispatch(finishOccurrence('Call'));
+    app.commit([{ collection: 'occurrenceStatus', id: 'Call', data: null }]);
+
+    editItem('Call', 'all', { repeat: 'daily' });
+    app.dispatch(finishOccurrence('Call'));
+
+    expect(describeDay(app, '2027-01-11')).toContain('Call 18:00-18:20 done');
+  });
+
   test('making a finished one-off item repeat keeps it finished and shows it once', () => {
     deleteItem('Read_2027-01-11', 'all');
     app.commit([buildItemChange('Call')]);
