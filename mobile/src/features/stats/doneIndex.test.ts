@@ -78,3 +78,7 @@ test('planning an item reuses the whole index', () => {
 
   expect(getDoneIndex(applyChanges(records, [buildItemChange('planned')]))).toBe(index);
 });
+
+test('the index of empty records is reused', () => {
+  expect(getDoneIndex(EMPTY_RECORDS)).toBe(getDoneIndex(EMPTY_RECORDS));
+});

@@ -36,8 +36,11 @@ function evictSummary(shardName: string | undefined): void {
 function evictStaleSummaries({ tables }: Records): void {
   const previousTables = cachedTables;
   cachedTables = tables;
-  if (summaryByShardName.size === 0) cachedIndex = null;
-  if (tables === previousTables || summaryByShardName.size === 0) return;
+  if (tables === previousTables) return;
+  if (summaryByShardName.size === 0) {
+    cachedIndex = null;
+    return;
+  }
   for (const collection of ENTRY_COLLECTIONS) {
     for (const id of listChangedIds(previousTables[collection], tables[collection])) {
       evictSummary(previousTables.occurrenceStatus.shardNameById.get(id));
