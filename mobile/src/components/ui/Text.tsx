@@ -4,6 +4,7 @@ import type { ColorName } from '@/constants/colors';
 import { TYPOGRAPHY } from '@/constants/theme';
 import { useFormatter } from '@/contexts/FormatterContext';
 import { useTheme } from '@/contexts/ThemeContext';
+import type { Language } from '@/lib/i18n/i18n';
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof TYPOGRAPHY;
@@ -11,6 +12,13 @@ export interface TextProps extends NativeTextProps {
   isCentered?: boolean;
   /** Gives all digits the same width, for times and counters that change in place. */
   isTabular?: boolean;
+}
+
+function adaptText(text: string, variant: TextProps['variant'], language: Language): string {
+  // textTransform ignores the app's language and would turn Turkish "i" into "I" instead of "İ".
+  if (variant === 'overline') return text.toLocaleUpperCase(language);
+  // The font's "fi" ligature drops the dot, which makes it the letter "ı". A zero-width non-joiner prevents it.
+  return language === 'tr' ? text.replaceAll('fi', 'f\u200ci') : text;
 }
 
 export function Text({
@@ -24,8 +32,6 @@ export function Text({
 }: TextProps) {
   const { colors } = useTheme();
   const { language } = useFormatter();
-  // textTransform ignores the app's language and would turn Turkish "i" into "I" instead of "İ".
-  const isUpperCase = variant === 'overline' && typeof children === 'string';
 
   return (
     <NativeText
@@ -39,7 +45,7 @@ export function Text({
       ]}
       {...props}
     >
-      {isUpperCase ? children.toLocaleUpperCase(language) : children}
+      {typeof children === 'string' ? adaptText(children, variant, language) : children}
     </NativeText>
   );
 }

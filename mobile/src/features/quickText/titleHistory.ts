@@ -3,6 +3,7 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 import { isValidDuration } from '@/features/items/form/itemFormSchema';
 import { resolveOccurrence, type OccurrenceReference } from '@/features/items/occurrence';
 import { getElapsedMs, getTrackedIntervals } from '@/features/timers/timerState';
+import { groupBy } from '@/lib/groupBy';
 import { getData, listShard } from '@/lib/records/queries';
 import { GLOBAL_SHARD, listWeekShardNames } from '@/lib/records/shardNames';
 import type { Item, LiveRecord, Records } from '@/lib/records/types';
@@ -18,23 +19,12 @@ const RECENT_FUTURE_DAY_COUNT = 30;
 /** What a new item takes over from an earlier one with the same title. */
 export type TitleDefaults = Pick<Item, 'title' | 'kind' | 'projectId' | 'templateId' | 'durationMin'>;
 
-function groupRecords<Value>(values: readonly Value[], getKey: (value: Value) => string) {
-  const valuesByKey = new Map<string, Value[]>();
-  for (const value of values) {
-    const key = getKey(value);
-    const group = valuesByKey.get(key) ?? [];
-    valuesByKey.set(key, group);
-    group.push(value);
-  }
-  return valuesByKey;
-}
-
 // Both indexes are kept per shard, so that a write rebuilds only one week of them.
 const indexByTitle = weakMapMemoize((items: readonly LiveRecord<'item'>[]) =>
-  groupRecords(items, ({ data }) => foldText(data.title)),
+  groupBy(items, ({ data }) => foldText(data.title)),
 );
 const indexByItemId = weakMapMemoize((statuses: readonly LiveRecord<'occurrenceStatus'>[]) =>
-  groupRecords(statuses, ({ data }) => data.itemId),
+  groupBy(statuses, ({ data }) => data.itemId),
 );
 
 function listItemsWithTitle(records: Records, title: string): LiveRecord<'item'>[] {

@@ -1,5 +1,5 @@
 import { listFocusPhases } from '@/features/focus/listFocusPhases';
-import { listRestPhases } from '@/features/gym/listRestPhases';
+import { listWorkoutPhases } from '@/features/gym/listWorkoutPhases';
 import type { Records } from '@/lib/records/types';
 import type { TimeSpan } from '@/lib/time/timeSpan';
 
@@ -20,7 +20,7 @@ export interface TimerPhase extends TimeSpan {
 export function listTimerPhases(records: Records, nowMs: number): TimerPhase[] {
   return listActiveTimers(records)
     .filter(({ isPaused }) => !isPaused)
-    .flatMap((timer) => [...listRestPhases(records, timer), ...listFocusPhases(records, timer, nowMs)])
+    .flatMap((timer) => [...listWorkoutPhases(records, timer), ...listFocusPhases(records, timer, nowMs)])
     .filter(({ endMs }) => endMs > nowMs)
     .sort((first, second) => first.endMs - second.endMs);
 }

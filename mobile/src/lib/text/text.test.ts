@@ -1,6 +1,16 @@
 import { cleanLine, cleanText } from './cleanText';
 import { foldText } from './foldText';
 import { parseDecimal } from './parseDecimal';
+import { parseWholeNumber } from './parseWholeNumber';
+
+test.each([
+  [' 42 ', 42],
+  ['1.000', 1000],
+  ['1,000', 1000],
+  ['1,5', null],
+])('parseWholeNumber reads "%s" as %s', (text, expected) => {
+  expect(parseWholeNumber(text)).toBe(expected);
+});
 
 test.each([
   ['65,5', 65.5],

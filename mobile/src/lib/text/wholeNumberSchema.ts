@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { parseDecimal } from './parseDecimal';
+import { parseWholeNumber } from './parseWholeNumber';
 
 type Range = Record<'minimum' | 'maximum', number>;
 
@@ -9,6 +9,6 @@ export function createWholeNumberSchema({ minimum, maximum }: Range, getMessage:
   const error = () => getMessage({ minimum, maximum });
   return z
     .string()
-    .transform(parseDecimal)
+    .transform(parseWholeNumber)
     .pipe(z.int({ error }).min(minimum, { error }).max(maximum, { error }));
 }

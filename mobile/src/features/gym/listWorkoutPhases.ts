@@ -39,7 +39,7 @@ function getTimedSetPhase(records: Records, occurrence: Occurrence): TimerPhase 
 }
 
 /** The countdown of a workout's timed set or, without one, of its rest. */
-export function listRestPhases(records: Records, { occurrence }: ActiveTimer): TimerPhase[] {
+export function listWorkoutPhases(records: Records, { occurrence }: ActiveTimer): TimerPhase[] {
   if (occurrence.kind !== 'gym') return [];
   const phase = getTimedSetPhase(records, occurrence) ?? getRestPhase(records, occurrence);
   return phase ? [phase] : [];
