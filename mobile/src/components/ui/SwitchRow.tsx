@@ -18,7 +18,10 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps) {
       {...rowProps}
       trailing={
         <Switch
-          aria-label={rowProps.title}
+          // Unlike View, Switch does not translate aria-* props for the native side.
+          accessible
+          accessibilityLabel={rowProps.title}
+          accessibilityState={{ checked: isOn }}
           value={isOn}
           onValueChange={onChange}
           thumbColor={COLORS_BY_SCHEME.light.surface}
