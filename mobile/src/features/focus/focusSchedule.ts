@@ -54,7 +54,7 @@ function listEndedPhases(run: FocusRun, elapsedMs: number): FocusPhase[] {
 }
 
 /** A skipped round does not count. */
-export function countCompletedRounds(run: FocusRun, elapsedMs: number): number {
+function countCompletedRounds(run: FocusRun, elapsedMs: number): number {
   return listEndedPhases(run, elapsedMs).filter(({ type, isSkipped }) => type === 'work' && !isSkipped)
     .length;
 }

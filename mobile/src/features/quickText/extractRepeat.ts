@@ -2,7 +2,7 @@ import type { Item } from '@/lib/records/types';
 
 import { englishGrammar } from './grammar/english';
 import { extractTitle } from './grammar/extractTitle';
-import { foldText } from './grammar/foldText';
+import { foldAndMaskText } from './grammar/foldAndMaskText';
 import { germanGrammar } from './grammar/german';
 import { FIELD_MASKS, findWordIndex, joinWords } from './grammar/patterns';
 import { turkishGrammar } from './grammar/turkish';
@@ -73,7 +73,7 @@ function parseWeekdays(expression: string, weekdayWords: string[]): number[] {
 /** Finds a repeat in any supported language: "every Mon and Thu", "werktags", "her gün". */
 export function extractRepeat(text: string): ExtractedRepeat {
   const normalizedText = text.normalize('NFC');
-  const foldedText = foldText(normalizedText);
+  const foldedText = foldAndMaskText(normalizedText);
   for (const { repeat, pattern, weekdayWords } of PATTERNS) {
     const expression = pattern.exec(foldedText)?.[0];
     if (expression === undefined) continue;

@@ -1,6 +1,6 @@
 import { englishGrammar } from './grammar/english';
 import { extractTitle } from './grammar/extractTitle';
-import { foldText } from './grammar/foldText';
+import { foldAndMaskText } from './grammar/foldAndMaskText';
 import { germanGrammar } from './grammar/german';
 import { matchFields } from './grammar/matchFields';
 import { resolveSchedule, type Schedule } from './grammar/resolveSchedule';
@@ -31,7 +31,7 @@ export function parseQuickText(text: string, { now, language }: QuickTextOptions
     return { title: normalizedText, durationMin: null, date: null, time: null };
   }
 
-  const foldedText = foldText(normalizedText);
+  const foldedText = foldAndMaskText(normalizedText);
   const appGrammar = GRAMMARS[language];
   const otherGrammars = Object.values(GRAMMARS).filter(
     (grammar) => grammar !== appGrammar && grammar.keywords.test(foldedText),

@@ -74,7 +74,7 @@ export function applyResponse(response: NotificationResponse): AppThunk<Promise<
 
     const { occurrenceKey } = reference;
     const occurrence = getOccurrence(getState().records, occurrenceKey);
-    // A leftover notification must not restart or change an occurrence that is done or skipped.
+    // A stale notification must not restart or change an occurrence that is done or skipped.
     const { isLimitReached, ...link }: ActionResult =
       occurrence && isUnfinished(occurrence) ? dispatch(applyAction(action, occurrence)) : { screen: 'item' };
     const isVisible = opensApp || services.system.isInForeground();

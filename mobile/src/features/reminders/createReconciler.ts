@@ -61,7 +61,7 @@ export function createReconciler({ store, services, waitForHistory }: Runtime): 
     );
   }
 
-  async function reconcile(): Promise<void> {
+  async function reconcileNotifications(): Promise<void> {
     await waitForHistory();
     await configureLabels();
     const state = store.getState();
@@ -80,7 +80,7 @@ export function createReconciler({ store, services, waitForHistory }: Runtime): 
 
   async function runQueued(): Promise<void> {
     isRunQueued = false;
-    const [result] = await Promise.allSettled([reconcile()]);
+    const [result] = await Promise.allSettled([reconcileNotifications()]);
     store.dispatch(remindersChanged({ hasSchedulingFailed: result.status === 'rejected' }));
   }
 

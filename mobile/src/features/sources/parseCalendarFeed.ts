@@ -6,8 +6,8 @@ import { assertCalendarText } from './ics/feedError';
 import { createZoneResolver } from './ics/timeZones';
 import type { CalendarFeed, ExpansionContext, FeedEvent, FeedRange } from './ics/types';
 
-export { CalendarFeedError, type CalendarFeedErrorCode } from './ics/feedError';
-export type { CalendarFeed, FeedEvent, FeedRange } from './ics/types';
+export { CalendarFeedError } from './ics/feedError';
+export type { FeedRange } from './ics/types';
 
 /** Bounds memory use: once a feed has produced this many events, its remaining series are skipped. */
 const MAX_EVENT_COUNT = 100_000;

@@ -1,6 +1,7 @@
 import type { Occurrence } from '@/features/items/occurrence';
 import { getLogFields } from '@/features/timers/activityLog';
 import type { Interval } from '@/features/timers/timerState';
+import { groupBy } from '@/lib/groupBy';
 import { getData, getStoredRecord, listSessionRecords } from '@/lib/records/queries';
 import { definitions } from '@/lib/records/schemas';
 import type { LiveRecord, RecordChange, RecordData, Records, TrackPoint } from '@/lib/records/types';
@@ -90,15 +91,12 @@ export function listTrackChunks(records: Records, key: string): readonly TrackCh
 
 /** The points of each segment by time. Those outside `intervals` are left out, so corrected times trim a route. */
 export function groupIntoSegments(chunks: TrackChunk[], intervals: Interval[]): TrackPoint[][] {
-  const pointsBySegmentIndex = new Map<number, TrackPoint[]>();
-  for (const { data } of chunks) {
-    const points = pointsBySegmentIndex.get(data.segmentIndex) ?? [];
-    points.push(
-      ...data.points.filter((point) => intervals.some((interval) => isInInterval(point, interval))),
-    );
-    pointsBySegmentIndex.set(data.segmentIndex, points);
-  }
-  return [...pointsBySegmentIndex.values()]
+  return [...groupBy(chunks, ({ data }) => data.segmentIndex).values()]
+    .map((segmentChunks) =>
+      segmentChunks
+        .flatMap(({ data }) => data.points)
+        .filter((point) => intervals.some((interval) => isInInterval(point, interval))),
+    )
     .filter((points) => points.length > 0)
     .map((points) => points.sort((first, second) => first.t - second.t));
 }

@@ -7,7 +7,7 @@ import type { WidgetSnapshot } from '@/features/widgets/types';
 import { i18n } from '@/lib/i18n/i18n';
 
 /** A message carries the watch's oldest unacknowledged commands, up to this many. */
-export const MAX_BATCH_SIZE = 50;
+const MAX_BATCH_SIZE = 50;
 
 const commandSchema = z.object({
   id: z.string().min(1).max(64),

@@ -49,7 +49,7 @@ export function observeSnapshot(
     built.expiryMs = getExpiryMs(snapshot, nowMs);
   }
 
-  function enqueue(task: () => Promise<void>): Promise<void> {
+  function enqueueTask(task: () => Promise<void>): Promise<void> {
     isQueued = true;
     queue = queue.then(task).catch((error) => console.warn('Publishing the widget snapshot failed.', error));
     return queue;
@@ -60,11 +60,11 @@ export function observeSnapshot(
     const nowMs = clock.getNow();
     const isExpired = nowMs >= built.expiryMs || nowMs < built.atMs;
     if (isExpired || !shallowEqual(built.inputs, selectSnapshotInputs(store.getState(), nowMs)))
-      void enqueue(publishIfChanged);
+      void enqueueTask(publishIfChanged);
   }
 
-  function republish(): Promise<void> {
-    return enqueue(() => {
+  function republishSnapshot(): Promise<void> {
+    return enqueueTask(() => {
       publishedJson = '';
       return publishIfChanged();
     });
@@ -75,7 +75,9 @@ export function observeSnapshot(
     if (!system.isInForeground()) publishIfOutdated();
   });
   // A Live Activity can start only in the foreground, and a permission may have been granted meanwhile.
-  system.subscribeToForeground((isInForeground) => (isInForeground ? void republish() : publishIfOutdated()));
-  void republish();
-  return republish;
+  system.subscribeToForeground((isInForeground) =>
+    isInForeground ? void republishSnapshot() : publishIfOutdated(),
+  );
+  void republishSnapshot();
+  return republishSnapshot;
 }

@@ -23,7 +23,7 @@ export function listWorkOccurrences(
 }
 
 /** The tracked time of `occurrences` from `fromDate` to `toDate` inclusive, net of pauses and cut at midnight. */
-export function sumTrackedMs(
+function sumTrackedMs(
   records: Records,
   occurrences: Occurrence[],
   fromDate: LocalDate,

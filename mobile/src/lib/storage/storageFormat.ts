@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { getDataSchema } from '@/lib/records/schemas';
 import type { Collection, StoredRecord } from '@/lib/records/types';
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 export class NewerFormatError extends Error {
   constructor(formatVersion: number) {

@@ -18,7 +18,7 @@ logger = logging.getLogger(__name__)
 def build_matches(league: League, fixtures: list[Fixture], fetched_at: datetime) -> list[Match]:
     """Derive each id from the season and the clubs, so that it survives a new date or feed format."""
     fixtures = sorted(fixtures, key=lambda fixture: fixture.local_date)
-    # The median date is unaffected by a stray date in a single entry.
+    # The median date is unaffected by an outlier in a single entry.
     season_year = get_season_year(fixtures[len(fixtures) // 2].local_date)
     meeting_counts: Counter[str] = Counter()
     matches = []

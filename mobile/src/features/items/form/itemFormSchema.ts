@@ -7,7 +7,7 @@ import type { Item } from '@/lib/records/types';
 import { cleanLine, cleanText } from '@/lib/text/cleanText';
 import { MINUTES_PER_DAY, type LocalDate } from '@/lib/time/localDate';
 
-export const MAX_TITLE_LENGTH = definitions.Item.properties.title.maxLength;
+const MAX_TITLE_LENGTH = definitions.Item.properties.title.maxLength;
 export const MAX_DURATION_MIN = MAX_SPAN_DAYS * MINUTES_PER_DAY;
 const MAX_NOTES_LENGTH = definitions.Item.properties.notes.maxLength;
 

@@ -1,11 +1,11 @@
+import { isValidDuration } from '@/features/items/form/itemFormSchema';
+
 import { parseOptionalNumber } from './parseNumber';
 import type { Captures, Grammar } from './types';
-
-const MAX_DURATION_MIN = 7 * 24 * 60;
 
 /** Returns whole minutes, or null if an item cannot have that length. */
 export function parseDuration({ hours, hourFraction, minutes }: Captures, grammar: Grammar): number | null {
   const hourCount = parseOptionalNumber(hours, grammar) + parseOptionalNumber(hourFraction, grammar);
   const durationMin = Math.round(hourCount * 60 + parseOptionalNumber(minutes, grammar));
-  return durationMin >= 1 && durationMin <= MAX_DURATION_MIN ? durationMin : null;
+  return isValidDuration(durationMin) ? durationMin : null;
 }

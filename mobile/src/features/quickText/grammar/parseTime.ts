@@ -1,7 +1,8 @@
+import { MINUTES_PER_DAY } from '@/lib/time/localDate';
+
 import { parseNumber } from './parseNumber';
 import type { Captures, DayPeriod, Grammar } from './types';
 
-export const DAY_MIN = 24 * 60;
 const HALF_DAY_MIN = 12 * 60;
 /** An hour before this one is read as p.m. when nothing else disambiguates it: "at 3". */
 const EARLIEST_MORNING_MIN = 6 * 60;
@@ -36,7 +37,7 @@ interface Clock {
   hasMinutes: boolean;
 }
 
-export interface TimeSpan {
+export interface ParsedTime {
   /** Minutes since the start of the named day; 1440 or more in the night that follows it. */
   startMin: number;
   durationMin: number | null;
@@ -51,7 +52,7 @@ function parseClock(text: string, meridiem: string | undefined, grammar: Grammar
   const digits = /^(\d\d?)[:.]?(\d\d)?$/.exec(text);
   const hour = digits ? Number(digits[1]) : parseNumber(text.replace(/^12 /, ''), grammar);
   const minutes = hour * 60 + Number(digits?.[2] ?? 0);
-  if (minutes > DAY_MIN) return null;
+  if (minutes > MINUTES_PER_DAY) return null;
 
   const hasMinutes = digits?.[2] !== undefined;
   if (meridiem && hour <= 12) {
@@ -92,13 +93,13 @@ function disambiguateStart(start: Clock, { period, hint }: PeriodEvidence, gramm
  * Reads `start` and `meridiem`, the spoken offsets `minutesAfter`, `minutesBefore` and `hourFraction`, and for a
  * range `end`, `endMeridiem` and `endHalf`. Returns null if a time does not exist.
  */
-export function parseTime(captures: Captures, evidence: PeriodEvidence, grammar: Grammar): TimeSpan | null {
+export function parseTime(captures: Captures, evidence: PeriodEvidence, grammar: Grammar): ParsedTime | null {
   const namedStart = captures.start ? parseClock(captures.start, captures.meridiem, grammar) : null;
   const offsetMin = getSpokenOffsetMin(captures, grammar);
   if (!namedStart || Math.abs(offsetMin) >= 60) return null;
 
   const startMinutes = namedStart.minutes + offsetMin;
-  const start = { ...namedStart, minutes: startMinutes < 0 ? startMinutes + DAY_MIN : startMinutes };
+  const start = { ...namedStart, minutes: startMinutes < 0 ? startMinutes + MINUTES_PER_DAY : startMinutes };
   if (!captures.end) return { startMin: disambiguateStart(start, evidence, grammar), durationMin: null };
 
   const namedEnd = parseClock(captures.end, captures.endMeridiem, grammar);
@@ -108,10 +109,12 @@ export function parseTime(captures: Captures, evidence: PeriodEvidence, grammar:
   let startMin = disambiguateStart(start, evidence, grammar);
   if (!start.isExact && captures.endMeridiem) {
     // The start lies within the 12 hours before the end: "11-1pm", "2-4pm".
-    startMin = (alignToWindow(start.minutes, end.minutes - HALF_DAY_MIN, HALF_DAY_MIN) + DAY_MIN) % DAY_MIN;
+    startMin =
+      (alignToWindow(start.minutes, end.minutes - HALF_DAY_MIN, HALF_DAY_MIN) + MINUTES_PER_DAY) %
+      MINUTES_PER_DAY;
   } else if (end.isExact && !evidence.period) {
     startMin = start.minutes;
   }
-  const endMin = alignToWindow(end.minutes, startMin + 1, end.isExact ? DAY_MIN : HALF_DAY_MIN);
+  const endMin = alignToWindow(end.minutes, startMin + 1, end.isExact ? MINUTES_PER_DAY : HALF_DAY_MIN);
   return { startMin, durationMin: endMin - startMin };
 }

@@ -14,7 +14,7 @@ export const FIELD_MASKS: Record<Field, string> = {
 export const ANY_MASK = '[\ue000-\ue003]';
 
 export const AFTER_DATE = `(?<=${FIELD_MASKS.date},? )`;
-export const BEFORE_DATE = `(?=,? ${FIELD_MASKS.date})`;
+const BEFORE_DATE = `(?=,? ${FIELD_MASKS.date})`;
 export const AFTER_TIME = `(?<=${FIELD_MASKS.time},? )`;
 export const BEFORE_TIME = `(?=,? ${FIELD_MASKS.time})`;
 export const AT_PHRASE_END = `(?=$|[,;)]| ${ANY_MASK})`;

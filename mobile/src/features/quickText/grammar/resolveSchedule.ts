@@ -1,9 +1,11 @@
 import dayjs, { type Dayjs } from 'dayjs';
 
+import { MINUTES_PER_DAY } from '@/lib/time/localDate';
+
 import type { FieldCaptures, FieldMatches } from './matchFields';
 import { parseDate } from './parseDate';
 import { parseDuration } from './parseDuration';
-import { DAY_MIN, parseTime } from './parseTime';
+import { parseTime } from './parseTime';
 import type { DayPeriod, Grammar, ParseContext } from './types';
 
 export interface Schedule {
@@ -44,7 +46,7 @@ function resolveStartDate(
   { date: captures }: FieldCaptures,
   now: Date,
 ): Dayjs {
-  if (startMin >= DAY_MIN) return date.add(1, 'day');
+  if (startMin >= MINUTES_PER_DAY) return date.add(1, 'day');
   const isWeekdayOnly = captures?.weekday !== undefined && captures.day === undefined;
   return isWeekdayOnly && isInPast(date, startMin, now) ? date.add(1, 'week') : date;
 }

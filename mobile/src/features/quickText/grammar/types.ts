@@ -11,7 +11,7 @@ export interface Rule {
   pattern: RegExp;
 }
 
-/** Synonyms in folded form (see `foldText`), separated by `|`. */
+/** Synonyms in folded form (see `foldAndMaskText`), separated by `|`. */
 export type WordList = string;
 
 export interface Grammar {

@@ -16,7 +16,7 @@ const VERBATIM_TEXT = /https?:\/\/\S+|www\.\S+|[\w.+-]+@[a-z][\w-]*\.\S+|["â€žâ€
  * Lowercases `text`, removes diacritics and masks verbatim text. The result has the length of `text`,
  * so that an index into one is valid in the other.
  */
-export function foldText(text: string): string {
+export function foldAndMaskText(text: string): string {
   return text
     .replace(/[A-Z`\u00b4\u00c0-\u017f\u2013-\u2019]/g, (character) => {
       return BASE_CHARACTERS[character] ?? character.normalize('NFD').toLowerCase().charAt(0);
