@@ -1,16 +1,18 @@
 import { expect, test, type Page } from '@playwright/test';
 
-import { addItem, advanceClock, openApp, pickDateTime, pressButton, restartApp } from './support/app';
+import {
+  addItem,
+  advanceClock,
+  openApp,
+  pickDateTime,
+  pressButton,
+  restartApp,
+  returnAfter,
+} from './support/app';
 
 const DAY_MIN = 24 * 60;
 /** Longer than the app waits for a link before it opens the overview. */
 const LAUNCH_TIMEOUT_MS = 1000;
-
-async function returnAfter(page: Page, minutes: number): Promise<void> {
-  await page.evaluate(() => window.kadran.services.system.setForeground(false));
-  await advanceClock(page, minutes);
-  await page.evaluate(() => window.kadran.services.system.setForeground(true));
-}
 
 async function expectOnlyScreen(page: Page, testId: string): Promise<void> {
   await page.waitForTimeout(LAUNCH_TIMEOUT_MS);

@@ -44,8 +44,8 @@ export async function openAccount(page: Page): Promise<void> {
 }
 
 /** From the account screen. */
-export async function openWheel(page: Page): Promise<void> {
-  await pressButton(page, 'Back');
+export async function openWheel(page: Page, texts: Translations = en): Promise<void> {
+  await pressButton(page, texts.common.back);
   await page.getByTestId('tab-index').click();
 }
 

@@ -1,5 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
+import { en, type Translations } from '@/locales/en';
+
 import type { PreviewOptions } from '../../dev/preview/options';
 import { API_PORT } from './environment';
 
@@ -39,6 +41,13 @@ export function advanceClock(page: Page, minutes: number): Promise<void> {
   return page.evaluate((durationMs) => window.kadran.services.clock.advanceBy(durationMs), minutes * 60_000);
 }
 
+/** Moves the app to the background for `minutes`, then to the foreground. */
+export async function returnAfter(page: Page, minutes: number): Promise<void> {
+  await page.evaluate(() => window.kadran.services.system.setForeground(false));
+  await advanceClock(page, minutes);
+  await page.evaluate(() => window.kadran.services.system.setForeground(true));
+}
+
 /** Screens under the top one stay mounted, so text is looked up among the visible elements. */
 export function findText(page: Page, text: string | RegExp): Locator {
   return page.getByText(text, { exact: true }).filter({ visible: true });
@@ -62,33 +71,36 @@ export interface ItemInput {
   date?: string;
   time?: string;
   length?: number | 'Open';
+  /** The option's label. */
   kind?: string;
-  repeat?: 'Daily' | 'Weekdays' | 'Weekly';
+  /** The option's label. */
+  repeat?: string;
 }
 
-/** Adds an item through the form, in English. */
+/** Adds an item through the form. */
 export async function addItem(
   page: Page,
   { title, isTodo, date, time, length, kind, repeat }: ItemInput,
+  { common, items }: Translations = en,
 ): Promise<void> {
   const selectOption = (name: string) => page.getByRole('radio', { name, exact: true }).click();
-  await pressButton(page, 'Add item');
-  await page.getByRole('textbox', { name: 'Title' }).fill(title);
-  if (isTodo) await selectOption('To-do');
-  if (date) await pickDateTime(page, 'Date', date);
-  if (time) await pickDateTime(page, 'Start time', time);
-  if (length) await selectOption(length === 'Open' ? 'Open' : 'Other');
+  await pressButton(page, items.add);
+  await page.getByRole('textbox', { name: items.title }).fill(title);
+  if (isTodo) await selectOption(items.types.todo);
+  if (date) await pickDateTime(page, items.date, date);
+  if (time) await pickDateTime(page, items.startTime, time);
+  if (length) await selectOption(length === 'Open' ? items.open : items.otherLength);
   if (typeof length === 'number') {
-    await page.getByRole('textbox', { name: 'Hours' }).fill('0');
-    await page.getByRole('textbox', { name: 'Minutes' }).fill(String(length));
+    await page.getByRole('textbox', { name: items.hours }).fill('0');
+    await page.getByRole('textbox', { name: items.minutes }).fill(String(length));
   }
   if (kind) await selectOption(kind);
   if (repeat) {
-    await pressButton(page, /^Repeat/);
+    await pressButton(page, new RegExp(`^${items.repeat}`));
     await selectOption(repeat);
-    await pressButton(page, 'Done');
+    await pressButton(page, common.done);
   }
-  await pressButton(page, 'Save');
+  await pressButton(page, common.save);
   await expect(page.getByTestId('item-form')).toBeHidden();
 }
 
