@@ -1,6 +1,6 @@
 import type { DoneEntry } from '@/features/stats/doneEntry';
 import { getDoneIndex } from '@/features/stats/doneIndex';
-import { clamp } from '@/lib/clamp';
+import { clampNumber } from '@/lib/clampNumber';
 import { listRecords } from '@/lib/records/queries';
 import type { LiveRecord, RecordData, Records } from '@/lib/records/types';
 import { getDaysBetween, type LocalDate } from '@/lib/time/localDate';
@@ -59,10 +59,10 @@ export function getProjectProgress(
   const { startDate, endDate, targetCount } = project.data;
   const doneCount = countDoneItems(records, project);
   const dayCount = Math.max(1, getDaysBetween(startDate, endDate) + 1);
-  const elapsedDayCount = clamp(getDaysBetween(startDate, today), 0, dayCount);
+  const elapsedDayCount = clampNumber(getDaysBetween(startDate, today), 0, dayCount);
   const minDueCount = Math.floor((targetCount * elapsedDayCount) / dayCount);
   const maxDueCount = Math.ceil((targetCount * (elapsedDayCount + 1)) / dayCount);
-  const leadCount = doneCount - clamp(doneCount, minDueCount, maxDueCount);
+  const leadCount = doneCount - clampNumber(doneCount, minDueCount, maxDueCount);
   return {
     ...project.data,
     id: project.id,

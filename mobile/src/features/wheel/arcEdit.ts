@@ -1,6 +1,6 @@
 import { MAX_DURATION_MIN } from '@/features/items/form/itemFormSchema';
 import { DEFAULT_DURATION_MIN } from '@/features/items/createItem';
-import { clamp } from '@/lib/clamp';
+import { clampNumber } from '@/lib/clampNumber';
 import { MINUTES_PER_DAY, type LocalDate } from '@/lib/time/localDate';
 import type { MinuteRange } from '@/lib/time/timeSpan';
 
@@ -14,7 +14,7 @@ const MAX_END_HANDLE_MINUTES = 30;
 export type ArcEdit = MinuteRange & ({ mode: 'add' } | { mode: 'move' | 'resize'; arc: WheelArc });
 
 function snapMinute(minute: number, step: number, maxMinute: number, minMinute = 0): number {
-  return clamp(Math.round(minute / step) * step, minMinute, maxMinute);
+  return clampNumber(Math.round(minute / step) * step, minMinute, maxMinute);
 }
 
 /** Only a planned occurrence that starts on `date` can be moved. Holding any other arc adds an overlapping item. */

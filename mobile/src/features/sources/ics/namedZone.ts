@@ -1,6 +1,6 @@
 import { tzlib_get_offset, tzlib_get_timezones } from 'timezones-ical-library';
 
-import { clamp } from '@/lib/clamp';
+import { clampNumber } from '@/lib/clampNumber';
 import { memoizeFunction } from '@/lib/memoizeFunction';
 import { DAY_MS, HOUR_MS } from '@/lib/time/localDate';
 
@@ -45,7 +45,7 @@ function findIanaName(zoneId: string): string | undefined {
 
 function createIanaZone(ianaName: string): Zone {
   const getOffset = memoizeFunction((wallMs: number) => {
-    const isoText = new Date(clamp(wallMs, MIN_LOOKUP_MS, MAX_LOOKUP_MS)).toISOString();
+    const isoText = new Date(clampNumber(wallMs, MIN_LOOKUP_MS, MAX_LOOKUP_MS)).toISOString();
     return findUtcOffset(tzlib_get_offset(ianaName, isoText.slice(0, 10), isoText.slice(11, 16))) ?? 0;
   });
   return (wallMs) => {
