@@ -141,7 +141,7 @@ test('stats: Done on Monday 23:30 in Berlin still counts for Monday in Istanbul'
   await checkOff(page, 'Invoice');
   await advanceClock(page, 24 * 60);
   await restartApp(page);
-  await pressButton(page, 'Start the day');
+  await pressButton(page, 'Open today');
   await addItem(page, { title: 'Stretching', time: '23:00', length: 30 });
   await openItem(page, 'Stretching');
   await pressButton(page, 'Start now');

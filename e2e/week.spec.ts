@@ -42,9 +42,9 @@ async function openOverviewAt(page: Page, localDateTime: string): Promise<void> 
   await expect(page.getByTestId('overview')).toBeVisible();
 }
 
-async function startDayAt(page: Page, localDateTime: string, texts: Translations): Promise<void> {
+async function openWheelAt(page: Page, localDateTime: string, buttonLabel: string): Promise<void> {
   await openOverviewAt(page, localDateTime);
-  await pressButton(page, texts.overview.start);
+  await pressButton(page, buttonLabel);
 }
 
 async function completeWelcome(page: Page, { welcome, wheel }: Translations): Promise<void> {
@@ -131,12 +131,13 @@ async function editOffline(page: Page, { texts, titles }: Scenario): Promise<voi
   await page.getByTestId('tab-index').click();
 }
 
-async function expectWeekStats(page: Page, { stats }: Translations): Promise<void> {
+async function expectWeekStats(page: Page, { common, stats }: Translations): Promise<void> {
   await page.getByTestId('tab-stats').click();
   await expect(page.getByTestId('activity-gym')).toContainText(
     interpolateText(stats.values.workouts_one, { value: 1 }),
   );
-  await expect(page.getByTestId('activity-general')).toBeVisible();
+  const actualDuration = interpolateText(common.hoursMinutesShort, { hours: 1, minutes: 35 });
+  await expect(findText(page, `${stats.actual} ${actualDuration}`)).toBeVisible();
 }
 
 for (const scenario of SCENARIOS) {
@@ -159,27 +160,26 @@ for (const scenario of SCENARIOS) {
     });
 
     await test.step('Wednesday: workout', async () => {
-      await startDayAt(page, '2027-01-13T18:00', texts);
+      await openWheelAt(page, '2027-01-13T18:00', texts.common.openToday);
       await logWorkout(page, scenario);
     });
 
     await test.step('Thursday: sign-in', async () => {
-      await startDayAt(page, '2027-01-14T09:00', texts);
+      await openWheelAt(page, '2027-01-14T09:00', texts.overview.start);
       await openAccount(page);
       await signIn(page, email, texts);
       await openWheel(page, texts);
     });
 
     await test.step('Friday: offline edit', async () => {
-      await startDayAt(page, '2027-01-15T09:00', texts);
+      await openWheelAt(page, '2027-01-15T09:00', texts.overview.start);
       await editOffline(page, scenario);
     });
 
     await test.step('Friday: second device', async () => {
       const secondPage = await (await browser.newContext()).newPage();
       await openApp(secondPage, { data: 'new', now: '2027-01-15T09:00', language });
-      await pressButton(secondPage, texts.welcome.skip);
-      await openAccount(secondPage);
+      await pressButton(secondPage, texts.welcome.signIn);
       await signIn(secondPage, email, texts);
       await openWheel(secondPage, texts);
       await expect(secondPage.getByTestId('agenda')).toContainText(titles.edited);
@@ -188,7 +188,7 @@ for (const scenario of SCENARIOS) {
     });
 
     await test.step('Sunday: Stats', async () => {
-      await startDayAt(page, '2027-01-17T19:00', texts);
+      await openWheelAt(page, '2027-01-17T19:00', texts.common.openToday);
       await expectWeekStats(page, texts);
     });
   });

@@ -16,6 +16,8 @@ import { subscribeToCelebrations } from './celebrations';
 
 const DISPLAY_MS = 4500;
 const ARTWORK_DELAY_MS = 200;
+/** Top offset that keeps the header's buttons visible. */
+const HEADER_CLEARANCE = 64;
 
 function CelebrationBanner({ code, otherCodes }: { code: BadgeCode; otherCodes: BadgeCode[] }) {
   const { t } = useTranslation();
@@ -31,7 +33,7 @@ function CelebrationBanner({ code, otherCodes }: { code: BadgeCode; otherCodes: 
       testID="badge-celebration"
       entering={FadeInUp}
       exiting={FadeOutUp}
-      style={[styles.banner, { top: insets.top + SPACING.sm }]}
+      style={[styles.banner, { top: insets.top + HEADER_CLEARANCE }]}
     >
       <Card style={[styles.card, { borderColor: colors[color] }]}>
         <Animated.View entering={ZoomIn.delay(ARTWORK_DELAY_MS).springify()}>

@@ -40,6 +40,11 @@ export function OverviewScreen() {
   const { events, todos, openTodoCount, freeMin } = summarizeDay(entries, useSleepRanges(), nowMs);
   const eventCount = events.length + importedEntries.length;
   const isEmpty = eventCount + todos.length === 0;
+  const greetingName = getGreetingName(nowMs);
+  const countTexts = [
+    eventCount > 0 && t('overview.eventCount', { count: eventCount }),
+    openTodoCount > 0 && t('overview.todoCount', { count: openTodoCount }),
+  ].filter(Boolean);
 
   function openWheel() {
     dispatch(returnedToNow());
@@ -50,7 +55,12 @@ export function OverviewScreen() {
     <Screen
       testID="overview"
       background={<GradientBackground />}
-      footer={<Button label={t('overview.start')} onPress={openWheel} />}
+      footer={
+        <Button
+          label={t(greetingName === 'morning' ? 'overview.start' : 'common.openToday')}
+          onPress={openWheel}
+        />
+      }
     >
       <View style={styles.header}>
         <View style={styles.texts}>
@@ -58,12 +68,11 @@ export function OverviewScreen() {
             {formatDate(today, 'long')}
           </Text>
           <Text role="heading" variant="display">
-            {t(`overview.greetings.${getGreetingName(nowMs)}`)}
+            {t(`overview.greetings.${greetingName}`)}
           </Text>
-          {!isEmpty && (
+          {countTexts.length > 0 && (
             <Text variant="caption" color="textSecondary">
-              {t('overview.eventCount', { count: eventCount })},{' '}
-              {t('overview.todoCount', { count: openTodoCount })}
+              {countTexts.join(', ')}
             </Text>
           )}
           <Text variant="caption" color="textSecondary">

@@ -1,4 +1,4 @@
-import { Stack } from 'expo-router';
+import { router, Stack } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,6 +10,7 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
+import { useServices } from '@/contexts/RuntimeContext';
 import { goBack } from '@/lib/navigation';
 
 import { SleepTimesCard } from './SleepTimesCard';
@@ -23,6 +24,7 @@ const STEPS = [
 
 export function WelcomeScreen() {
   const { t } = useTranslation();
+  const { network } = useServices();
   const [stepIndex, setStepIndex] = useState(0);
   const { name, Content } = STEPS[stepIndex] ?? STEPS[0];
   const isLastStep = stepIndex === STEPS.length - 1;
@@ -69,6 +71,14 @@ export function WelcomeScreen() {
         <Text color="textSecondary" isCentered>
           {t(`welcome.steps.${name}.description`)}
         </Text>
+        {stepIndex === 0 && Boolean(network.apiBaseUrl) && (
+          <Button
+            variant="ghost"
+            size="small"
+            label={t('welcome.signIn')}
+            onPress={() => router.replace('/account')}
+          />
+        )}
       </View>
     </Screen>
   );
@@ -79,5 +89,5 @@ const styles = StyleSheet.create({
   progress: { flex: 1 },
   // The minimum heights keep the heading at one position in all steps.
   content: { flexGrow: 2, minHeight: WHEEL_SIZE, justifyContent: 'center' },
-  texts: { flexGrow: 1, minHeight: 130, gap: SPACING.sm, paddingHorizontal: SPACING.sm },
+  texts: { flexGrow: 1, minHeight: 170, gap: SPACING.sm, paddingHorizontal: SPACING.sm },
 });
