@@ -4,6 +4,9 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { SNAP_MINUTES } from './arcEdit';
 
+/** Text that changes on every frame of a fast spin cannot be read, and rendering it drops frames. */
+const RENDER_INTERVAL_MS = 50;
+
 type StepListener = (minute: number, previousMinute: number) => void;
 
 /**
@@ -16,6 +19,7 @@ export function useCursorMinute(
   onStep: StepListener,
 ): number {
   const [minute, setMinute] = useState(initialMinute);
+  const pendingMinute = useRef<number | null>(null);
   const latestOnStep = useRef(onStep);
   useLayoutEffect(() => {
     latestOnStep.current = onStep;
@@ -23,7 +27,13 @@ export function useCursorMinute(
 
   // A stable callback keeps the reaction from being registered again on every step.
   const handleStep = useCallback((stepMinute: number, previousMinute: number | null) => {
-    setMinute(stepMinute);
+    if (pendingMinute.current === null) {
+      setTimeout(() => {
+        setMinute(pendingMinute.current ?? stepMinute);
+        pendingMinute.current = null;
+      }, RENDER_INTERVAL_MS);
+    }
+    pendingMinute.current = stepMinute;
     if (previousMinute !== null) latestOnStep.current(stepMinute, previousMinute);
   }, []);
 
