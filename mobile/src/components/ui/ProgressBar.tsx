@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ColorName } from '@/constants/colors';
 import { RADIUS } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
+import { clampNumber } from '@/lib/clampNumber';
 
 interface ProgressBarProps {
   /** From 0 to 1; other values are clamped. */
@@ -13,7 +14,7 @@ interface ProgressBarProps {
 
 export function ProgressBar({ progress, label, color = 'primary' }: ProgressBarProps) {
   const { colors } = useTheme();
-  const percentage = Math.min(1, Math.max(0, progress)) * 100;
+  const percentage = clampNumber(progress, 0, 1) * 100;
   return (
     <View
       accessible
